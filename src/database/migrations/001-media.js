@@ -1,0 +1,26 @@
+export default [
+  `CREATE TABLE mediaItems (
+    mediaId INTEGER PRIMARY KEY AUTOINCREMENT,
+    assetId TEXT NOT NULL UNIQUE,
+    uri TEXT NOT NULL,
+    type TEXT NOT NULL,
+    fileName TEXT NOT NULL,
+    mimeType TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    takenAt INTEGER NOT NULL,
+    modifiedAt INTEGER NOT NULL,
+    durationMs INTEGER NOT NULL DEFAULT 0,
+    isScreenshot INTEGER NOT NULL DEFAULT 0,
+    isFavorite INTEGER NOT NULL DEFAULT 0,
+    isLivePhoto INTEGER NOT NULL DEFAULT 0,
+    isSlowMotion INTEGER NOT NULL DEFAULT 0,
+    isCloudOnly INTEGER NOT NULL DEFAULT 0,
+    isDeletable INTEGER NOT NULL DEFAULT 1,
+    burstId TEXT,
+    sharpness REAL,
+    brightness REAL
+  )`,
+  'CREATE INDEX mediaItemsByTakenAt ON mediaItems (takenAt)',
+];

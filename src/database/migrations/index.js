@@ -1,0 +1,11 @@
+import media from './001-media';
+import groups from './002-groups';
+import cleanup from './003-cleanup';
+import indexing from './004-indexing';
+import embeddings from './005-embeddings';
+import text from './006-text';
+import vault from './007-vault';
+import compression from './008-compression';
+
+/** Statement lists in schema-version order. A released migration never changes. */
+export const MIGRATIONS = [media, groups, cleanup, indexing, embeddings, text, vault, compression];

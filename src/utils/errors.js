@@ -1,0 +1,22 @@
+export const ErrorCode = Object.freeze({
+  ACCESS_DENIED: 'ACCESS_DENIED',
+  ASSET_IN_CLOUD: 'ASSET_IN_CLOUD',
+  ASSET_NOT_FOUND: 'ASSET_NOT_FOUND',
+  AUTHENTICATION_FAILED: 'AUTHENTICATION_FAILED',
+  CANCELLED: 'CANCELLED',
+  DATABASE_CORRUPT: 'DATABASE_CORRUPT',
+  DECODE_FAILED: 'DECODE_FAILED',
+  DISK_FULL: 'DISK_FULL',
+  INTEGRITY_FAILED: 'INTEGRITY_FAILED',
+  KEY_INVALIDATED: 'KEY_INVALIDATED',
+  NETWORK_UNAVAILABLE: 'NETWORK_UNAVAILABLE',
+  PRO_REQUIRED: 'PRO_REQUIRED',
+  PURCHASE_REFUSED: 'PURCHASE_REFUSED',
+  STORE_UNAVAILABLE: 'STORE_UNAVAILABLE',
+  TRANSCODE_FAILED: 'TRANSCODE_FAILED',
+});
+
+/** Creates an error whose `code` selects the handling and the text shown to the user. */
+export function createError(code, message, cause) {
+  return Object.assign(new Error(message), {code, cause});
+}
