@@ -1,3 +1,5 @@
+const nodeBabelOptions = require('./scripts/nodeBabelOptions');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -16,23 +18,14 @@ const SCREEN_DIRECTORIES = '/test/(acceptance|components|platform|screens)/';
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+  ],
 };
 const nodeConfig = {
   ...sharedConfig,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
-  transform: {
-    '\\.m?js$': [
-      'babel-jest',
-      {
-        configFile: false,
-        plugins: [
-          ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}],
-          '@babel/plugin-transform-modules-commonjs',
-        ],
-      },
-    ],
-  },
+  transform: {'\\.m?js$': ['babel-jest', nodeBabelOptions]},
 };
 
 module.exports = {
@@ -49,11 +42,19 @@ module.exports = {
       ...sharedConfig,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      transform: {'\\.mjs$': 'babel-jest'},
       resolver: 'react-native-reanimated/jest/resolver',
       testEnvironment: '<rootDir>/test/support/screenEnvironment.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setupScreens.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/setupScreens.js',
+      ],
       testRegex: `${SCREEN_DIRECTORIES}.*\\.test\\.js$`,
     },
-    {...nodeConfig, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/**/*.test.js']},
+    {
+      ...nodeConfig,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.js'],
+    },
   ],
 };

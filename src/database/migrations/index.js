@@ -8,4 +8,13 @@ import vault from './007-vault';
 import compression from './008-compression';
 
 /** Statement lists in schema-version order. A released migration never changes. */
-export const MIGRATIONS = [media, groups, cleanup, indexing, embeddings, text, vault, compression];
+export const MIGRATIONS = [
+  media,
+  groups,
+  cleanup,
+  indexing,
+  embeddings,
+  text,
+  vault,
+  compression,
+];

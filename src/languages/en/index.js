@@ -1,0 +1,6 @@
+import clean from './clean.json';
+import compress from './compress.json';
+import shell from './shell.json';
+import vault from './vault.json';
+
+export default {...shell, clean, compress, vault};

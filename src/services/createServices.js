@@ -1,0 +1,99 @@
+import mitt from 'mitt';
+import {openDatabase} from '../database/openDatabase';
+import {createAccessService} from './access/createAccessService';
+import {createEntitlementService} from './billing/createEntitlementService';
+import {createCleanupService} from './cleanup/createCleanupService';
+import {createSwipeService} from './cleanup/createSwipeService';
+import {createTrashService} from './cleanup/createTrashService';
+import {createCompressionService} from './compression/createCompressionService';
+import {createContentService} from './content/createContentService';
+import {createGroupingService} from './grouping/createGroupingService';
+import {createIndexingService} from './indexing/createIndexingService';
+import {createLanguageService} from './language/createLanguageService';
+import {createLibraryService} from './library/createLibraryService';
+import {createTextService} from './ocr/createTextService';
+import {createPackService} from './packs/createPackService';
+import {createScanService} from './scan/createScanService';
+import {createSensitiveService} from './sensitive/createSensitiveService';
+import {createSettingsService} from './settings/createSettingsService';
+import {createVaultService} from './vault/createVaultService';
+
+// In dependency order: each factory receives the services above it.
+const SERVICE_FACTORIES = {
+  settings: createSettingsService,
+  language: createLanguageService,
+  entitlement: createEntitlementService,
+  access: createAccessService,
+  packs: createPackService,
+  library: createLibraryService,
+  content: createContentService,
+  text: createTextService,
+  sensitive: createSensitiveService,
+  grouping: createGroupingService,
+  scan: createScanService,
+  trash: createTrashService,
+  cleanup: createCleanupService,
+  swipe: createSwipeService,
+  indexing: createIndexingService,
+  vault: createVaultService,
+  compression: createCompressionService,
+};
+const SERVICE_NAMES = Object.keys(SERVICE_FACTORIES);
+
+/**
+ * Builds the app's services over `platform`. A service may have three lifecycle
+ * methods: `load` reads its stored state, `start` begins its automatic work,
+ * and `stop` ends that work.
+ */
+export async function createServices(platform) {
+  const events = mitt();
+  let startup = null;
+  let recovery = null;
+  const database = await openDatabase(platform, () => {
+    recovery ??= startup && recoverDatabase();
+  });
+
+  const services = {platform, database, events};
+  for (const name of SERVICE_NAMES) {
+    services[name] = SERVICE_FACTORIES[name]({...services});
+  }
+
+  async function callLifecycleMethod(methodName, serviceNames = SERVICE_NAMES) {
+    for (const name of serviceNames) {
+      await services[name][methodName]?.();
+    }
+  }
+
+  const stopServices = () =>
+    callLifecycleMethod('stop', [...SERVICE_NAMES].reverse());
+
+  async function recoverDatabase() {
+    await Promise.allSettled([startup]);
+    await stopServices();
+    await database.reset();
+    await callLifecycleMethod('load');
+    await callLifecycleMethod('start');
+    recovery = null;
+    events.emit('databaseReset');
+  }
+
+  function start() {
+    startup ??= callLifecycleMethod('start').catch(
+      error => recovery ?? Promise.reject(error),
+    );
+    return startup;
+  }
+
+  await callLifecycleMethod('load');
+
+  return {
+    ...services,
+    start,
+
+    async stop() {
+      await Promise.allSettled([recovery]);
+      await stopServices();
+      await database.close();
+    },
+  };
+}
