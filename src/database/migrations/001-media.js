@@ -1,4 +1,6 @@
 export default [
+  // scanState advances from 'pending' to 'measured' to 'done' (compared with
+  // the rest of the library), or ends at 'failed'. Videos start at 'measured'.
   `CREATE TABLE mediaItems (
     mediaId INTEGER PRIMARY KEY AUTOINCREMENT,
     assetId TEXT NOT NULL UNIQUE,
@@ -18,9 +20,19 @@ export default [
     isSlowMotion INTEGER NOT NULL DEFAULT 0,
     isCloudOnly INTEGER NOT NULL DEFAULT 0,
     isDeletable INTEGER NOT NULL DEFAULT 1,
+    isRaw INTEGER NOT NULL DEFAULT 0,
+    baseName TEXT NOT NULL DEFAULT '',
     burstId TEXT,
     sharpness REAL,
-    brightness REAL
+    brightness REAL,
+    pixelChecksum INTEGER,
+    scanState TEXT NOT NULL DEFAULT 'pending',
+    scanAttemptCount INTEGER NOT NULL DEFAULT 0,
+    scanErrorCode TEXT
   )`,
   'CREATE INDEX mediaItemsByTakenAt ON mediaItems (takenAt)',
+  'CREATE INDEX mediaItemsByScanState ON mediaItems (scanState, takenAt)',
+  'CREATE INDEX mediaItemsByBaseName ON mediaItems (baseName, isRaw)',
+  'CREATE INDEX mediaItemsByBurstId ON mediaItems (burstId) WHERE burstId IS NOT NULL',
+  "CREATE INDEX videosByBytes ON mediaItems (bytes) WHERE type = 'video'",
 ];
