@@ -1,39 +1,25 @@
-import {createInstance} from 'i18next';
-import 'intl-pluralrules';
-import {DEFAULT_LANGUAGE, getLanguage} from '../../languages';
+import {memoize} from 'es-toolkit';
+import {activateLanguage, createI18n} from '../../languages/i18n';
+import {createFormatters} from '../../utils/createFormatters';
 
 /** Owns the i18next instance, so that screens, notifications and widgets use one language. */
 export function createLanguageService({platform, events, settings}) {
-  const i18n = createInstance({
-    resources: {},
-    fallbackLng: false,
-    interpolation: {escapeValue: false},
-  });
-
-  function resolveLanguage() {
-    const deviceCodes = platform.locale
-      .getLanguageTags()
-      .map(tag => tag.split('-')[0]);
-    return [settings.getSettings().language, ...deviceCodes, DEFAULT_LANGUAGE]
-      .map(getLanguage)
-      .find(Boolean);
-  }
+  const i18n = createI18n();
 
   async function applyLanguage() {
-    const {code, loadStrings} = resolveLanguage();
-    const {default: strings} = await loadStrings();
-    i18n.addResourceBundle(code, 'translation', strings);
-    await i18n.changeLanguage(code);
-    await platform.locale.setLayoutDirection(i18n.dir(code));
+    await activateLanguage(i18n, [
+      settings.getSettings().language,
+      ...platform.locale.getLanguageTags(),
+    ]);
+    await platform.locale.setLayoutDirection(i18n.dir());
   }
 
   return {
     i18n,
-
-    async load() {
-      await i18n.init();
-      await applyLanguage();
-    },
+    load: applyLanguage,
+    getFormatters: memoize(code =>
+      createFormatters(code, i18n.getFixedT(code)),
+    ),
 
     /** `code` null follows the device language. */
     async selectLanguage(code) {

@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, spacing, tones} from '../styles/theme';
+import AppText from './AppText';
+import Button from './Button';
+
+/** An inline notice with an optional action; `children` go below the message. */
+export default function Banner({
+  icon: Icon,
+  tone = 'neutral',
+  message,
+  actionLabel,
+  onAction,
+  style,
+  children,
+}) {
+  const {color, tint} = tones[tone];
+  return (
+    <View
+      style={[
+        styles.banner,
+        {backgroundColor: tone === 'neutral' ? colors.surface : tint},
+        style,
+      ]}>
+      <Icon color={tone === 'neutral' ? colors.accent : color} size={20} />
+      <View style={styles.content}>
+        <AppText variant="footnote">{message}</AppText>
+        {children}
+      </View>
+      {Boolean(actionLabel) && (
+        <Button
+          variant="text"
+          isCompact
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+  },
+  content: {flex: 1, gap: spacing.sm, paddingVertical: spacing.md},
+  action: {maxWidth: '42%', paddingHorizontal: 0},
+});
