@@ -1,3 +1,159 @@
-export function createCompressionService() {
-  return {};
+import {keyBy} from 'es-toolkit';
+import {createCompressionCandidateRepository} from '../../database/compressionCandidateRepository';
+import {createCompressionJobRepository} from '../../database/compressionJobRepository';
+import {CANDIDATE_RULES, MAX_BATCH_SIZE} from './compressionPolicy';
+import {createJobQueue} from './createJobQueue';
+import {createJobRunner} from './createJobRunner';
+import {FailureReason} from './jobErrors';
+import {getBatchPhase, summarizeBatch} from './summarizeBatch';
+
+const PREVIEW_ITEM_COUNT = 4;
+
+/** Compresses videos and photos. `kind` is 'video' or 'photo', and each kind has one batch of jobs at a time. */
+export function createCompressionService({
+  platform,
+  database,
+  events,
+  entitlement,
+  library,
+  grouping,
+  trash,
+}) {
+  const candidateRepository = createCompressionCandidateRepository(
+    database,
+    CANDIDATE_RULES,
+  );
+  const jobRepository = createCompressionJobRepository(database);
+  const jobRunner = createJobRunner({
+    platform,
+    library,
+    grouping,
+    jobRepository,
+  });
+  const queueDependencies = {platform, events, jobRepository, jobRunner};
+  const queues = {
+    video: createJobQueue('video', queueDependencies),
+    photo: createJobQueue('photo', queueDependencies),
+  };
+
+  async function isKindSupported(kind) {
+    return (
+      kind === 'photo' ||
+      (await platform.videoTranscoder.getCapabilities()).canEncodeHevc
+    );
+  }
+
+  async function getSummary(kind) {
+    const counts = await jobRepository.getBatchCounts(kind);
+    return {
+      ...(await candidateRepository.getTotals(kind)),
+      ...counts,
+      phase: getBatchPhase({...counts, isRunning: queues[kind].isRunning()}),
+      isSupported: await isKindSupported(kind),
+      previewItems: await candidateRepository.listCandidates(
+        kind,
+        PREVIEW_ITEM_COUNT,
+      ),
+    };
+  }
+
+  /** Returns the batch's totals and its jobs. A job's `item` is its copy, else its original, else null. */
+  async function getBatch(kind) {
+    const jobs = await jobRepository.listBatch(kind);
+    const items = await library.getItems(
+      jobs.map(job => job.resultAssetId ?? job.assetId),
+    );
+    const itemsByAssetId = keyBy(items, item => item.assetId);
+    return {
+      ...summarizeBatch(jobs, queues[kind].isRunning()),
+      jobs: jobs.map(job => ({
+        ...job,
+        item: itemsByAssetId[job.resultAssetId ?? job.assetId] ?? null,
+      })),
+    };
+  }
+
+  /** Queues those of `assetIds` that are candidates. runQueue starts the work. */
+  async function enqueueJobs(kind, assetIds, {keepOriginal}) {
+    entitlement.requirePro();
+    await jobRepository.insertJobs(
+      kind,
+      await candidateRepository.filterCandidates(kind, assetIds),
+      keepOriginal,
+    );
+    events.emit('compressionChanged');
+  }
+
+  /** Runs the queued jobs. `notification` is the `{title, description}` shown while the app is in the background. */
+  async function runQueue(kind, notification) {
+    entitlement.requirePro();
+    await queues[kind].run(notification);
+  }
+
+  /** Withdraws the replacement of each original that was edited or whose copy is gone. */
+  async function withdrawUnsafeReplacements(kind) {
+    const jobs = await jobRepository.listAwaitingTrash(kind);
+    const items = await library.refreshItems(
+      jobs.flatMap(job => [job.assetId, job.resultAssetId]),
+    );
+    const itemsByAssetId = keyBy(items, item => item.assetId);
+    for (const job of jobs) {
+      const original = itemsByAssetId[job.assetId];
+      if (!itemsByAssetId[job.resultAssetId]) {
+        await jobRepository.updateJob(job.jobId, {
+          status: 'failed',
+          reason: FailureReason.RESULT_MISSING,
+          resultAssetId: null,
+        });
+      } else if (original && original.mediaId !== job.originalMediaId) {
+        await jobRepository.updateJob(job.jobId, {keepOriginal: true});
+      }
+    }
+  }
+
+  /** Sends the batch's replaced originals to the Trash with one system confirmation. */
+  async function trashOriginals(kind) {
+    try {
+      await withdrawUnsafeReplacements(kind);
+      const assetIds = (await jobRepository.listAwaitingTrash(kind)).map(
+        job => job.assetId,
+      );
+      if (assetIds.length > 0) {
+        await trash.trashItems(assetIds, {kind: 'compress'});
+      }
+    } finally {
+      events.emit('compressionChanged');
+    }
+  }
+
+  async function keepOriginals(kind) {
+    await jobRepository.keepOriginals(kind);
+    events.emit('compressionChanged');
+  }
+
+  async function closeBatch(kind) {
+    await jobRepository.archiveFinished(kind);
+    events.emit('compressionChanged');
+  }
+
+  return {
+    getSummary,
+    listCandidates: kind =>
+      candidateRepository.listCandidates(kind, MAX_BATCH_SIZE),
+    getBatch,
+    /** Progress of the running job, from 0 to 1. */
+    getProgress: kind => queues[kind].getProgress(),
+    enqueueJobs,
+    runQueue,
+    /** Aborts the running job and drops the queued ones. Finished jobs stay in the batch. */
+    cancelQueue: kind => queues[kind].cancel(),
+    trashOriginals,
+    keepOriginals,
+    closeBatch,
+    start: () =>
+      Promise.all(
+        Object.values(queues).map(queue => queue.removeTemporaryFiles()),
+      ),
+    stop: () => Promise.all(Object.values(queues).map(queue => queue.pause())),
+  };
 }
