@@ -1,1 +1,3 @@
-export default {};
+import CompressScreen from './CompressScreen';
+
+export default {Compress: CompressScreen};

@@ -14,6 +14,7 @@ export function createCompressionService({
   platform,
   database,
   events,
+  language,
   entitlement,
   library,
   grouping,
@@ -84,10 +85,13 @@ export function createCompressionService({
     events.emit('compressionChanged');
   }
 
-  /** Runs the queued jobs. `notification` is the `{title, description}` shown while the app is in the background. */
-  async function runQueue(kind, notification) {
+  /** Runs the queued jobs. Resolves to false when the queue was cancelled or paused. */
+  async function runQueue(kind) {
     entitlement.requirePro();
-    await queues[kind].run(notification);
+    return queues[kind].run({
+      title: language.i18n.t(`compress.${kind}.title`),
+      description: language.i18n.t('compress.phase.running'),
+    });
   }
 
   /** Withdraws the replacement of each original that was edited or whose copy is gone. */
@@ -137,6 +141,7 @@ export function createCompressionService({
   }
 
   return {
+    isKindSupported,
     getSummary,
     listCandidates: kind =>
       candidateRepository.listCandidates(kind, MAX_BATCH_SIZE),

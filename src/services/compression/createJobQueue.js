@@ -78,12 +78,13 @@ export function createJobQueue(
     }
   }
 
-  /** Resolves when the queue is empty or paused. A call during a run joins that run. */
+  /** Resolves to true when the queue is empty and to false when it was paused. A call during a run joins that run. */
   function run(notification) {
     if (!activeRun) {
       const controller = new AbortController();
       const completion = platform.background
         .runWithKeepAlive(notification, () => processJobs(controller))
+        .then(() => !controller.signal.aborted)
         .finally(() => {
           activeRun = null;
           events.emit('compressionChanged');
