@@ -11,6 +11,7 @@ export default function ListRow({
   icon,
   tone,
   title,
+  titleScript,
   description,
   descriptionColor = 'textSecondary',
   style,
@@ -22,7 +23,9 @@ export default function ListRow({
     <Container style={[styles.row, style]} {...props}>
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <View style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" script={titleScript}>
+          {title}
+        </AppText>
         {Boolean(description) && (
           <AppText variant="footnote" color={descriptionColor}>
             {description}

@@ -13,10 +13,16 @@ import {createLanguageService} from './language/createLanguageService';
 import {createLibraryService} from './library/createLibraryService';
 import {createTextService} from './ocr/createTextService';
 import {createPackService} from './packs/createPackService';
+import {createReminderService} from './reminders/createReminderService';
+import {runBackgroundTask} from './runBackgroundTask';
 import {createScanService} from './scan/createScanService';
+import {createSearchService} from './search/createSearchService';
 import {createSensitiveService} from './sensitive/createSensitiveService';
 import {createSettingsService} from './settings/createSettingsService';
+import {createShareService} from './share/createShareService';
+import {createTranslationService} from './translation/createTranslationService';
 import {createVaultService} from './vault/createVaultService';
+import {createWidgetService} from './widgets/createWidgetService';
 
 // In dependency order: each factory receives the services above it.
 const SERVICE_FACTORIES = {
@@ -35,8 +41,13 @@ const SERVICE_FACTORIES = {
   cleanup: createCleanupService,
   swipe: createSwipeService,
   indexing: createIndexingService,
+  translation: createTranslationService,
+  search: createSearchService,
+  share: createShareService,
   vault: createVaultService,
   compression: createCompressionService,
+  reminders: createReminderService,
+  widgets: createWidgetService,
 };
 const SERVICE_NAMES = Object.keys(SERVICE_FACTORIES);
 
@@ -89,6 +100,12 @@ export async function createServices(platform) {
   return {
     ...services,
     start,
+
+    async runBackgroundTask(limit) {
+      services.indexing.setBackgroundLimit(limit);
+      await start();
+      await runBackgroundTask(services, limit);
+    },
 
     async stop() {
       await Promise.allSettled([recovery]);

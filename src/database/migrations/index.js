@@ -4,7 +4,6 @@ import cleanup from './003-cleanup';
 import indexing from './004-indexing';
 import embeddings from './005-embeddings';
 import text from './006-text';
-import vault from './007-vault';
 import compression from './008-compression';
 
 /** Statement lists in schema-version order. A released migration never changes. */
@@ -15,6 +14,5 @@ export const MIGRATIONS = [
   indexing,
   embeddings,
   text,
-  vault,
   compression,
 ];

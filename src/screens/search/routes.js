@@ -1,1 +1,7 @@
-export default {};
+import PhotoDetailScreen from '../detail/PhotoDetailScreen';
+import SimilarPhotosScreen from './SimilarPhotosScreen';
+
+export default {
+  PhotoDetail: PhotoDetailScreen,
+  SimilarPhotos: SimilarPhotosScreen,
+};

@@ -33,10 +33,10 @@ export function createEntitlementService({platform, events}) {
   let cache = FREE_ENTITLEMENT;
   let saveCount = 0;
 
-  const isPro = () =>
+  const isProAt = time =>
     cache.isPro &&
-    (cache.expiresAt === null ||
-      clock.now() <= cache.expiresAt + GRACE_PERIOD_MS);
+    (cache.expiresAt === null || time <= cache.expiresAt + GRACE_PERIOD_MS);
+  const isPro = () => isProAt(clock.now());
   const getEntitlement = () => ({...cache, isPro: isPro()});
   const emitChange = () => events.emit('entitlementChanged', getEntitlement());
 
@@ -77,6 +77,7 @@ export function createEntitlementService({platform, events}) {
 
     stop: subscriptions.clear,
     isPro,
+    isProAt,
     getEntitlement,
     refreshEntitlement,
     getOffers: () => callStore(() => billing.getOffers()),

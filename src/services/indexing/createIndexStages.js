@@ -2,7 +2,7 @@
  * The indexing stages, in order. `getModelVersion` is null while a stage's pack
  * is missing; a changed version returns the stage's items to pending.
  */
-export function createIndexStages({packs, content, text, sensitive, grouping}) {
+export function createIndexStages({packs, content, text, sensitive}) {
   const getPackVersion = id => packs.getInstalledPack(id)?.version ?? null;
 
   return [
@@ -11,10 +11,7 @@ export function createIndexStages({packs, content, text, sensitive, grouping}) {
       countName: 'contentCount',
       getModelVersion: () => getPackVersion('search'),
       indexItem: item => content.indexItem(item),
-      async clearIndex() {
-        await content.clearIndex();
-        await grouping.clearEmbeddingMatches?.();
-      },
+      clearIndex: () => content.clearIndex(),
     },
     {
       name: 'text',

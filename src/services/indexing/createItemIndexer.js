@@ -1,10 +1,12 @@
 import {TimeoutError, withTimeout} from 'es-toolkit';
 import {ErrorCode} from '../../utils/errors';
+import {DECODE_TIMEOUT} from '../library/readPixels';
 
 export const MAX_ATTEMPT_COUNT = 3;
 export const ITEM_TIMEOUT_MS = 120000;
 const MAX_CONSECUTIVE_ERROR_COUNT = 3;
 const ITEM_ERROR_CODES = [
+  DECODE_TIMEOUT,
   ErrorCode.DECODE_FAILED,
   ErrorCode.ASSET_NOT_FOUND,
   ErrorCode.ASSET_IN_CLOUD,

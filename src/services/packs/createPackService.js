@@ -10,6 +10,7 @@ const RETRY_DELAY_MS = 500;
 const PROGRESS_INTERVAL_MS = 200;
 const MISSING_STATUS = {
   state: 'missing',
+  isInstalled: false,
   bytes: null,
   receivedBytes: 0,
   isRetrying: false,
@@ -45,12 +46,17 @@ export function createPackService({platform, database, events}) {
       metadata,
       directory: storage.getDirectory(pack),
     });
-    updateStatus(id, {...MISSING_STATUS, state: 'ready', bytes});
+    updateStatus(id, {
+      ...MISSING_STATUS,
+      state: 'ready',
+      isInstalled: true,
+      bytes,
+    });
   }
 
   function unregisterPack(id, state) {
     installedPacks.delete(id);
-    updateStatus(id, {state, errorCode: null});
+    updateStatus(id, {state, isInstalled: false, errorCode: null});
     events.emit('packsChanged');
   }
 

@@ -4,6 +4,8 @@ import {createError} from '../../utils/errors';
 export const DESCRIPTOR_NAME = 'pack.json';
 export const MODEL_PACK_IDS = ['search', 'ocr'];
 
+export const getTranslationPackId = language => `translate-${language}`;
+
 export const PackErrorCode = Object.freeze({
   CHECKSUM_MISMATCH: 'CHECKSUM_MISMATCH',
   INVALID_RESPONSE: 'INVALID_RESPONSE',

@@ -1,0 +1,39 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Wifi from 'lucide-react-native/icons/wifi';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import LegalLinks from '../../components/LegalLinks';
+import ListRow from '../../components/ListRow';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SettingsSection from './SettingsSection';
+
+const STATEMENT_ICONS = {
+  photos: Smartphone,
+  tracking: EyeOff,
+  network: Wifi,
+  purchases: CreditCard,
+};
+
+export default function PrivacyScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.privacy')} />
+      <ScrollView>
+        {Object.entries(STATEMENT_ICONS).map(([name, icon]) => (
+          <SettingsSection key={name}>
+            <ListRow
+              icon={icon}
+              title={t(`privacy.${name}.title`)}
+              description={t(`privacy.${name}.message`)}
+            />
+          </SettingsSection>
+        ))}
+        <LegalLinks />
+      </ScrollView>
+    </Screen>
+  );
+}

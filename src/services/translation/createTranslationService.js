@@ -1,0 +1,9 @@
+export function createTranslationService() {
+  return {
+    translateQuery: async query => ({
+      englishQuery: query,
+      packLanguage: null,
+      isPackMissing: false,
+    }),
+  };
+}
