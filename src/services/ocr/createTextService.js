@@ -1,3 +1,87 @@
-export function createTextService() {
-  return {};
+import {Mutex} from 'es-toolkit';
+import {createTextRepository} from '../../database/textRepository';
+import {getRowText} from './arrangeRows';
+import {loadOcrModels} from './loadOcrModels';
+import {recognizeText} from './recognizeText';
+import {tokenizeQuery, tokenizeText} from './tokenizeText';
+
+/** Returns the BCP 47 tag of the script, since the recognizer does not identify languages. */
+function detectScript(lines) {
+  return lines.some(line => /[\u4e00-\u9fff]{2}/.test(line.text))
+    ? 'und-Hani'
+    : 'und-Latn';
+}
+
+export function createTextService({platform, database, packs}) {
+  const repository = createTextRepository(database);
+  const modelMutex = new Mutex();
+  let loaded = null;
+
+  async function runExclusive(task) {
+    await modelMutex.acquire();
+    try {
+      return await task();
+    } finally {
+      modelMutex.release();
+    }
+  }
+
+  async function unloadModels() {
+    const models = loaded?.models;
+    loaded = null;
+    await models?.release();
+  }
+
+  async function getModels() {
+    const pack = packs.getInstalledPack('ocr');
+    if (!pack) {
+      throw new Error(
+        'Text recognition requires the "ocr" pack, which is not installed',
+      );
+    }
+    if (loaded?.version !== pack.version) {
+      await unloadModels();
+      loaded = {
+        version: pack.version,
+        models: await loadOcrModels(platform, pack),
+      };
+    }
+    return loaded.models;
+  }
+
+  /** Returns the rows of text in a photo without storing them. */
+  function recognizeItem(item) {
+    return runExclusive(async () =>
+      recognizeText(await getModels(), platform.gallery, item),
+    );
+  }
+
+  async function indexItem(item) {
+    if (item.type !== 'photo') {
+      return;
+    }
+    const lines = (await recognizeItem(item)).map(segments => {
+      const text = getRowText(segments);
+      return {text, segments, tokens: tokenizeText(text)};
+    });
+    await repository.replaceText(item.mediaId, {
+      lines,
+      lang: detectScript(lines),
+    });
+  }
+
+  /** Returns `{mediaId, matchedLine}` for each photo that contains every term of `query`. */
+  async function searchText(query) {
+    const terms = tokenizeQuery(query);
+    return terms.length > 0 ? repository.searchTerms(terms) : [];
+  }
+
+  return {
+    recognizeItem,
+    indexItem,
+    searchText,
+    getText: repository.getText,
+    clearIndex: repository.deleteAll,
+    stop: () => runExclusive(unloadModels),
+  };
 }

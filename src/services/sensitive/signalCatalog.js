@@ -1,0 +1,80 @@
+/**
+ * The signals that each type's classifier reads. `evidence` signals have non-negative weights and are
+ * listed under the reason that the user sees, `support` signals have non-negative weights but cannot
+ * raise a flag alone, and `against` signals have non-positive weights.
+ */
+export const SIGNAL_CATALOG = {
+  passport: {
+    evidence: {
+      machineReadableZone: [
+        'zoneNameLine',
+        'zoneDataLine',
+        'zoneCheckDigits',
+        'zoneFillers',
+      ],
+      passportLabels: [
+        'passportFields',
+        'filledPassportFields',
+        'titleWithDates',
+      ],
+    },
+    support: [
+      'passportTitle',
+      'validityPeriod',
+      'documentNumber',
+      'typeAndCountryCode',
+      'stateTitle',
+    ],
+    against: ['otherDocumentWords', 'prose', 'prices'],
+  },
+  card: {
+    evidence: {
+      cardNumber: [
+        'numberLayout',
+        'numberChecksum',
+        'numberIssuer',
+        'numberAlone',
+      ],
+      cardSecurityCode: ['securityCode'],
+      cardDetails: ['expiryDate', 'cardBackWords'],
+    },
+    support: [
+      'numberProminence',
+      'numberOnColor',
+      'expiryBelowNumber',
+      'nameBelowNumber',
+      'expiryLabel',
+      'cardBrand',
+      'cardWords',
+    ],
+    against: [
+      'maskedNumber',
+      'receiptWords',
+      'otherNumberWords',
+      'manyNumbers',
+      'denseText',
+      'prices',
+    ],
+  },
+  password: {
+    evidence: {
+      recoveryPhrase: [
+        'seedWordRun',
+        'seedWordList',
+        'numberedSeedWords',
+        'titledWordList',
+      ],
+      backupCodes: ['backupCodeList'],
+      wifiPassword: ['wifiCredentials'],
+      passwordValue: [
+        'passwordValue',
+        'strongPasswordValue',
+        'separatedPasswordValue',
+        'accountCredentials',
+      ],
+      pinCode: ['pinValue'],
+    },
+    support: [],
+    against: ['faintPasswordValue', 'signInWords', 'prices', 'denseText'],
+  },
+};
