@@ -7,7 +7,7 @@ import AppText from './AppText';
 
 /** A modal bottom sheet. Its content scrolls above the fixed `footer`. */
 export default function Sheet({isVisible, onClose, title, footer, children}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
@@ -18,7 +18,11 @@ export default function Sheet({isVisible, onClose, title, footer, children}) {
       navigationBarTranslucent
       animationType={animationType}
       onRequestClose={onClose}>
-      <View style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
+      <View
+        style={[
+          styles.container,
+          {direction: i18n.dir(), paddingTop: insets.top + spacing.xl},
+        ]}>
         <Pressable
           role="button"
           aria-label={t('common.close')}

@@ -1,5 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Toast from '../components/Toast';
 import {useServiceEvents} from '../hooks/useServiceEvents';
@@ -11,6 +13,7 @@ import RootNavigator from './RootNavigator';
 
 /** Starts the services and shows onboarding or the app. */
 export default function AppContent({navigatorOptions}) {
+  const {i18n} = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const {showError} = useToast();
@@ -30,13 +33,17 @@ export default function AppContent({navigatorOptions}) {
   });
 
   return (
-    <>
+    <View style={[styles.content, {direction: i18n.dir()}]}>
       {isOnboarded ? (
         <RootNavigator navigatorOptions={navigatorOptions} />
       ) : (
         <OnboardingScreen />
       )}
       <Toast />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});
