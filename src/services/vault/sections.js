@@ -27,3 +27,6 @@ export function getTemporaryFileName(section, index) {
   const extension = section.fileName.match(/\.[a-z0-9]{1,8}$/i)?.[0] ?? '';
   return `${index}${extension}`;
 }
+
+export const hasThumbnail = sections =>
+  Boolean(findSection(sections, THUMBNAIL_ROLE));
