@@ -103,7 +103,7 @@ export function createMediaRepository(database) {
           sql: INSERT_SQL,
           params: [
             ...getAssetValues(asset),
-            asset.type === 'video' ? 'measured' : 'pending',
+            asset.type === 'video' ? 'done' : 'pending',
           ],
         })),
       ]);

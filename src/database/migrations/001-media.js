@@ -1,6 +1,5 @@
 export default [
-  // scanState advances from 'pending' to 'measured' to 'done' (compared with
-  // the rest of the library), or ends at 'failed'. Videos start at 'measured'.
+  // scanState is 'pending', 'done' or 'failed'. Videos are not decoded and start at 'done'.
   `CREATE TABLE mediaItems (
     mediaId INTEGER PRIMARY KEY AUTOINCREMENT,
     assetId TEXT NOT NULL UNIQUE,

@@ -4,6 +4,7 @@ export const DECODE_TIMEOUT = 'DECODE_TIMEOUT';
 export const DECODE_TIMEOUT_MS = 20000;
 
 const SCAN_SIDE = 512;
+const MIN_SCAN_SIDE = 64;
 const CHECKSUM_SAMPLE_COUNT = 2048;
 const CHECKSUM_MODULUS = 2147483647;
 
@@ -28,11 +29,20 @@ export function readPixels(gallery, assetId, options) {
 }
 
 /** Decodes a photo at the size at which the scan measures it. */
-export function readScanPixels(gallery, assetId) {
-  return readPixels(gallery, assetId, {
+export async function readScanPixels(gallery, assetId) {
+  const pixels = await readPixels(gallery, assetId, {
     width: SCAN_SIDE,
     height: SCAN_SIDE,
     fit: 'inside',
+  });
+  if (Math.min(pixels.width, pixels.height) >= MIN_SCAN_SIDE) {
+    return pixels;
+  }
+  // An icon or a narrow panorama is stretched to hold enough tiles for the sharpness score.
+  return readPixels(gallery, assetId, {
+    width: Math.max(pixels.width, MIN_SCAN_SIDE),
+    height: Math.max(pixels.height, MIN_SCAN_SIDE),
+    fit: 'fill',
   });
 }
 
@@ -45,4 +55,9 @@ export function computePixelChecksum({data}) {
     checksum = (checksum * 257 + data[offset]) % CHECKSUM_MODULUS;
   }
   return checksum;
+}
+
+/** Converts decoded pixels to the input tensor of the scan graphs. */
+export function toPixelTensor({width, height, data}) {
+  return {type: 'uint8', data, dims: [1, height, width, 4]};
 }

@@ -1,3 +1,147 @@
-export function createScanService() {
-  return {};
+import {isEqual} from 'es-toolkit';
+import {createScanRepository} from '../../database/scanRepository';
+import {createSerialTask} from '../../utils/createSerialTask';
+import {createSubscriptionList} from '../../utils/createSubscriptionList';
+import {subscribeToEvents} from '../../utils/subscribeToEvents';
+import {subscribeToForeground} from '../../utils/subscribeToForeground';
+import {createPhotoMeasurer} from './createPhotoMeasurer';
+import {createPhotoScanner} from './createPhotoScanner';
+
+/**
+ * Lists the gallery, measures new photos and groups them. Listing and measuring
+ * are separate tasks: results appear after the first page, and a gallery change
+ * is applied without waiting for a long scan to end.
+ */
+export function createScanService({
+  platform,
+  database,
+  events,
+  access,
+  library,
+  grouping,
+}) {
+  const repository = createScanRepository(database);
+  const measurer = createPhotoMeasurer(platform);
+  const scanner = createPhotoScanner({
+    gallery: platform.gallery,
+    library,
+    repository,
+    measurer,
+  });
+  const subscriptions = createSubscriptionList();
+  const listingTask = createSerialTask(listGallery);
+  const measuringTask = createSerialTask(measurePendingPhotos);
+  const activeRuns = new Set();
+  let controller = new AbortController();
+  let listingError = null;
+  let measuringError = null;
+  let status = {
+    phase: 'idle',
+    scannedCount: 0,
+    totalCount: 0,
+    failedCount: 0,
+    errorCode: null,
+  };
+
+  function updateStatus(changes) {
+    const nextStatus = {...status, ...changes};
+    if (!isEqual(nextStatus, status)) {
+      status = nextStatus;
+      events.emit('scanStatusChanged', status);
+    }
+  }
+
+  async function updateProgress() {
+    const counts = await repository.countProgress();
+    const hasPendingPhotos = counts.scannedCount < counts.totalCount;
+    updateStatus(hasPendingPhotos ? {...counts, phase: 'scanning'} : counts);
+  }
+
+  async function listGallery() {
+    listingError = null;
+    try {
+      await library.syncLibrary({
+        signal: controller.signal,
+        onPage: () => {
+          measuringTask.run();
+        },
+      });
+    } catch (error) {
+      listingError = error;
+    }
+  }
+
+  async function measurePendingPhotos() {
+    const {signal} = controller;
+    measuringError = null;
+    try {
+      do {
+        await updateProgress();
+        await grouping.regroupPending();
+      } while (!signal.aborted && (await scanner.scanNextBatch(signal)));
+    } catch (error) {
+      measuringError = error;
+    }
+  }
+
+  function getFinalStatus() {
+    const error = listingError ?? measuringError;
+    if (controller.signal.aborted) {
+      return {phase: 'idle'};
+    }
+    return error
+      ? {phase: 'failed', errorCode: error.code ?? null}
+      : {phase: 'done'};
+  }
+
+  /** Resolves when the index and the groups are up to date. Failures are reported through the status. */
+  async function runScan() {
+    if (activeRuns.size === 0) {
+      updateStatus({phase: 'listing', errorCode: null});
+    }
+    const run = listingTask.run().then(measuringTask.run);
+    activeRuns.add(run);
+    await run;
+    activeRuns.delete(run);
+    if (activeRuns.size === 0) {
+      updateStatus(getFinalStatus());
+    }
+    while (activeRuns.size > 0) {
+      await Promise.all(activeRuns);
+    }
+  }
+
+  function scanIfGranted() {
+    if (access.getStatus() === 'granted') {
+      runScan();
+    }
+  }
+
+  return {
+    async load() {
+      updateStatus(await repository.countProgress());
+    },
+
+    async start() {
+      controller = new AbortController();
+      await scanner.retryTransientFailures();
+      subscriptions.add(
+        platform.gallery.subscribe(scanIfGranted),
+        subscribeToForeground(platform.lifecycle, scanIfGranted),
+        subscribeToEvents(events, ['accessChanged'], scanIfGranted),
+      );
+      scanIfGranted();
+    },
+
+    async stop() {
+      subscriptions.clear();
+      controller.abort();
+      await Promise.all(activeRuns);
+      await measurer.release();
+    },
+
+    runScan,
+    getStatus: () => status,
+    listFailedItems: repository.listFailedItems,
+  };
 }
