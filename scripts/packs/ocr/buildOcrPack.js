@@ -6,6 +6,7 @@ import {
   buildDetectorGraph,
   buildRecognizerGraph,
   buildRotatorGraph,
+  PEAK_CELL_SIZE,
 } from './ocrGraphs';
 
 const MODEL_PACKAGE = {
@@ -21,6 +22,7 @@ const METADATA = {
   recognizerFile: 'recognizer.onnx',
   charactersFile: 'characters.json',
   sizeMultiple: 32,
+  peakCellSize: PEAK_CELL_SIZE,
   lineHeight: 48,
 };
 

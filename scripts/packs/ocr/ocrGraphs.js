@@ -3,6 +3,7 @@ import {GraphBuilder} from '../../onnx/GraphBuilder';
 
 // GridSample exists from opset 16.
 const OPSET_VERSION = 16;
+export const PEAK_CELL_SIZE = 8;
 const MASK_THRESHOLD = 0.3;
 const MIN_SPACE_PROBABILITY = 0.05;
 const IMAGENET_MEANS = [0.485, 0.456, 0.406];
@@ -152,6 +153,30 @@ function addDetectorInput(graph) {
   ]);
 }
 
+/** Adds the outputs `peakCell` and `peakProbability`: the index and mean of the most text-like square of the map. */
+function addPeakOutputs(graph, probabilityMap) {
+  const cell = [PEAK_CELL_SIZE, PEAK_CELL_SIZE];
+  const cells = graph.addReshape(
+    graph.addNode('AveragePool', [probabilityMap], {
+      kernel_shape: cell,
+      strides: cell,
+    }),
+    [-1],
+  );
+  graph.addOutput(
+    'peakCell',
+    'INT32',
+    [1],
+    graph.addCast(graph.addNode('ArgMax', [cells]), 'INT32'),
+  );
+  graph.addOutput(
+    'peakProbability',
+    'FLOAT',
+    [1],
+    graph.addNode('ReduceMax', [cells]),
+  );
+}
+
 /**
  * Wraps the detection network. Instead of a probability map it outputs the mask's run-length code: `edges`
  * holds the start and end of each run, and `edgeSums` the row's cumulative probability at each edge.
@@ -182,6 +207,7 @@ export function buildDetectorGraph(network) {
     [-1],
   );
 
+  addPeakOutputs(graph, output);
   graph.addOutput(
     'edges',
     'INT32',

@@ -140,7 +140,7 @@ async function createSessions(inference, paths) {
 
 /** Loads the graphs of an installed OCR pack. */
 export async function loadOcrModels(platform, {directory, metadata}) {
-  const {sizeMultiple, lineHeight} = metadata;
+  const {sizeMultiple, peakCellSize, lineHeight} = metadata;
   const characters = JSON.parse(
     await platform.files.readText(`${directory}/${metadata.charactersFile}`),
   );
@@ -163,12 +163,26 @@ export async function loadOcrModels(platform, {directory, metadata}) {
 
   async function runDetector(image, bounds, size, view) {
     const outputs = await detector.run(createCropFeeds(image, bounds, size));
-    return findLineBoxes(decodeRuns(outputs, size.width)).map(box =>
-      projectBox(box, size, view),
-    );
+    const columnCount = size.width / peakCellSize;
+    const [peakCell] = outputs.peakCell.data;
+    return {
+      boxes: findLineBoxes(decodeRuns(outputs, size.width)).map(box =>
+        projectBox(box, size, view),
+      ),
+      peak: {
+        x: ((peakCell % columnCount) + 0.5) / columnCount,
+        y:
+          ((Math.floor(peakCell / columnCount) + 0.5) * peakCellSize) /
+          size.height,
+        probability: outputs.peakProbability.data[0],
+      },
+    };
   }
 
-  /** Returns the line boxes, in image coordinates, inside the box `view` when it is resized by `scale`. */
+  /**
+   * Detects text inside the box `view`, resized by `scale`. Returns the lines' `boxes` in image coordinates
+   * and the most text-like point, `peak`, in fractions of the view.
+   */
   async function detectLines(image, view, scale) {
     if (view.angle === 0) {
       const bounds = getBounds(image, view);
