@@ -1,6 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {DEFAULT_LANGUAGE, LANGUAGES} from '../../src/languages';
+import {getTranslationPackId} from '../../src/services/packs/packSchemas';
+import {buildTranslationPack} from './translation/buildTranslationPack';
 import {computeSha256, writePack} from './writePack';
 
 export const PACKS_DIRECTORY = path.resolve(__dirname, '../../build/packs');
@@ -10,7 +13,7 @@ const SOURCE_HASHES_PATH = path.resolve(
   '../../build/packSourceHashes.json',
 );
 
-// Builders load on demand because most runs find every pack up to date.
+// The model builders load on demand because most runs find every pack up to date.
 const PACK_SOURCES = [
   {
     id: 'search',
@@ -24,6 +27,11 @@ const PACK_SOURCES = [
     buildFiles: directory =>
       require('./ocr/buildOcrPack').buildOcrPack(directory),
   },
+  ...LANGUAGES.filter(({code}) => code !== DEFAULT_LANGUAGE).map(({code}) => ({
+    id: getTranslationPackId(code),
+    sourceDirectories: ['translation', '../../src/services/translation'],
+    buildFiles: directory => buildTranslationPack(code, directory),
+  })),
 ];
 
 function readJson(filePath, defaultValue) {

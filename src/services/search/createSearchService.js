@@ -1,3 +1,4 @@
+import {uniqBy} from 'es-toolkit';
 import {createSearchRepository} from '../../database/searchRepository';
 import {extractFilters, NO_FILTERS} from './extractFilters';
 import {mergeHits} from './mergeHits';
@@ -6,6 +7,7 @@ export const FREE_RESULT_LIMIT = 6;
 export const MAX_QUERY_LENGTH = 200;
 export const SEARCH_MODES = ['both', 'content', 'text'];
 
+const MAX_GALLERY_CONCEPT_COUNT = 300;
 const NO_CONTENT_RESULT = {
   hits: [],
   unknownWords: [],
@@ -54,15 +56,17 @@ export function createSearchService({
   }
 
   async function searchContent(query, language) {
-    const {englishQuery, packLanguage, isPackMissing} =
-      await translation.translateQuery(query, language);
+    const {englishQuery, missingLanguage} = await translation.translateQuery(
+      query,
+      language,
+    );
     const {filters, hasFilters, remainingQuery} = extractFilters(
       englishQuery,
       platform.clock.now(),
     );
     const subject = await content.parseQuery(remainingQuery);
-    if (isPackMissing && subject.unknownWords.length > 0) {
-      return {...NO_CONTENT_RESULT, missingPackLanguage: packLanguage};
+    if (missingLanguage && subject.unknownWords.length > 0) {
+      return {...NO_CONTENT_RESULT, missingPackLanguage: missingLanguage};
     }
 
     let hits = await findSubjectHits(subject);
@@ -75,8 +79,7 @@ export function createSearchService({
             mediaId,
           }));
     }
-    const isTranslated =
-      englishQuery.toLowerCase() !== query.toLowerCase() && englishQuery !== '';
+    const isTranslated = englishQuery.toLowerCase() !== query.toLowerCase();
     return {
       hits,
       unknownWords: subject.unknownWords,
@@ -120,6 +123,23 @@ export function createSearchService({
     };
   }
 
+  async function listSuggestions(prefix, language, limit) {
+    if (!translation.hasPack(language)) {
+      const concepts = await content.suggestConcepts(prefix, limit);
+      return concepts.map(concept => ({...concept, label: concept.name}));
+    }
+    const concepts = await content.suggestConcepts(
+      '',
+      MAX_GALLERY_CONCEPT_COUNT,
+    );
+    const labelledConcepts = await translation.labelConcepts(
+      concepts,
+      language,
+      prefix,
+    );
+    return uniqBy(labelledConcepts, concept => concept.label).slice(0, limit);
+  }
+
   return {
     searchPhotos,
 
@@ -140,12 +160,11 @@ export function createSearchService({
       if (!packs.getInstalledPack('search')) {
         return [];
       }
-      const suggestions = await content.suggestConcepts(prefix, limit);
+      const suggestions = await listSuggestions(prefix, language, limit);
       const items = await repository.getItems(getMediaIds(suggestions));
-      return suggestions.map(({name, count, mediaId}) => ({
-        label: name,
+      return suggestions.map(({label, count, mediaId}) => ({
+        label,
         count,
-        language,
         item: items.find(item => item.mediaId === mediaId),
       }));
     },

@@ -1,0 +1,94 @@
+import {compileTable} from '../../../scripts/packs/translation/compileTable';
+import {translateWithTable} from '../../../src/services/translation/translateWithTable';
+
+function translate(sourceLines, query) {
+  const {grammar, index} = compileTable(sourceLines.join('\n'));
+  return translateWithTable({grammar, index: new Map(index)}, query)
+    .englishQuery;
+}
+
+test('resolves a plural through a suffix rule', () => {
+  expect(translate(['@suffixes: s', 'dog: perro'], 'perros')).toBe('dog');
+});
+
+test('drops filler words between concepts', () => {
+  expect(
+    translate(
+      ['@fillers: en, la', 'dog: perro', 'beach: playa'],
+      'perro en la playa',
+    ),
+  ).toBe('dog beach');
+});
+
+test('keeps an unknown word as typed', () => {
+  expect(translate(['dog: perro'], 'perro Lidl')).toBe('dog Lidl');
+});
+
+test('prefers a phrase to its words', () => {
+  expect(
+    translate(
+      ['dog: perrito', 'hot dog: perrito caliente'],
+      'perrito caliente',
+    ),
+  ).toBe('hot dog');
+});
+
+test('matches a word typed without its accents', () => {
+  expect(translate(['mountain: montaña'], 'MONTANA')).toBe('mountain');
+});
+
+test.each(['IŞIK', 'ışık', 'isik', 'İŞİK'])(
+  'folds the Turkish i in %s',
+  query => {
+    expect(translate(['light: ışık'], query)).toBe('light');
+  },
+);
+
+test('removes stacked suffixes', () => {
+  expect(
+    translate(
+      ['@suffixes: ler, de', '@suffixDepth: 2', 'sea: deniz'],
+      'denizlerde',
+    ),
+  ).toBe('sea');
+});
+
+test('removes an attached Arabic article', () => {
+  expect(translate(['@prefixes: ال', 'dog: كلب'], 'الكلب')).toBe('dog');
+});
+
+test('separates an elided article', () => {
+  expect(translate(['@fillers: l', 'tree: arbre'], 'l’arbre')).toBe('tree');
+});
+
+test('distinguishes Vietnamese words by their accents', () => {
+  expect(
+    translate(['@hasLexicalAccents: true', 'dog: chó', 'market: chợ'], 'chợ'),
+  ).toBe('market');
+});
+
+test('does not guess a Vietnamese word with other accents', () => {
+  expect(translate(['@hasLexicalAccents: true', 'dog: chó'], 'chợ')).toBe(
+    'chợ',
+  );
+});
+
+test('segments a query without spaces', () => {
+  expect(
+    translate(['@fillers: 上, 的', 'beach: 海滩', 'dog: 狗'], '海滩上的狗'),
+  ).toBe('beach dog');
+});
+
+test('does not translate one character of an unknown Chinese word', () => {
+  expect(translate(['horse: 马'], '马桶')).toBe('马桶');
+});
+
+test('does not translate a part of an unknown katakana word', () => {
+  expect(translate(['bread: パン'], 'パンダ')).toBe('パンダ');
+});
+
+test('keeps a year beside its counter word', () => {
+  expect(translate(['@fillers: 年, の', 'sea: 海'], '2024年の海')).toBe(
+    '2024 sea',
+  );
+});
