@@ -85,32 +85,17 @@ export function createComparisonRepository(database) {
     },
 
     /** Stores the comparisons, except those of items that have been removed meanwhile. */
-    saveComparisons(comparisons) {
-      return database.executeBatch(
-        comparisons.map(
-          ({
-            firstId,
-            secondId,
-            kind,
-            isMatch,
-            preferredId = null,
-            reason = null,
-          }) => ({
-            sql: `REPLACE INTO comparisons (firstId, secondId, kind, isMatch, preferredId, reason)
-            SELECT ?, ?, ?, ?, ?, ? WHERE (SELECT COUNT(*) FROM mediaItems WHERE mediaId IN (?, ?)) = 2`,
-            params: [
-              firstId,
-              secondId,
-              kind,
-              isMatch,
-              preferredId,
-              reason,
-              firstId,
-              secondId,
-            ],
-          }),
-        ),
-      );
+    async saveComparisons(comparisons) {
+      if (comparisons.length > 0) {
+        await database.execute(
+          `REPLACE INTO comparisons (firstId, secondId, kind, isMatch, preferredId, reason)
+           SELECT first.mediaId, second.mediaId, value ->> 'kind', value ->> 'isMatch', value ->> 'preferredId', value ->> 'reason'
+           FROM json_each(?)
+           CROSS JOIN mediaItems AS first ON first.mediaId = value ->> 'firstId'
+           CROSS JOIN mediaItems AS second ON second.mediaId = value ->> 'secondId'`,
+          [JSON.stringify(comparisons)],
+        );
+      }
     },
 
     /** Returns every item that matches or stored groups connect to `mediaIds`, omitting isolated items. */

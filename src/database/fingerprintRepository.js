@@ -40,6 +40,8 @@ function buildBandQuery({shift, radius}, bandIndex) {
   const masks = radius === 0 ? [0] : PROBE_MASKS;
   const conditions = [
     `((probed.hash >> ${shift}) & 65535) = ${buildXor(ownBand, 'mask.column1')}`,
+    // Lossless screenshots of one size are duplicates only if they are identical.
+    '(probed.losslessSize = own.losslessSize AND probed.hash != own.hash) IS NOT TRUE',
     ...BANDS.slice(0, bandIndex).map(buildBandMiss),
     `${buildBitCount(HASH_DIFFERENCE)} <= ${MAX_HAMMING_DISTANCE}`,
   ];
@@ -67,7 +69,7 @@ const HASH_NEIGHBORS_SQL = `
 
 /** The select list of a fingerprint; `signature` is a JSON array. */
 export const FINGERPRINT_COLUMNS = `hash >> 32 AS hashHigh, hash & 0xffffffff AS hashLow,
-  json_array(${SIGNATURE_COLUMNS.join(', ')}) AS signature, contrast, saturation, backgroundFraction`;
+  json_array(${SIGNATURE_COLUMNS.join(', ')}) AS signature, contrast, saturation, backgroundFraction, losslessSize`;
 
 /** Builds the statement that stores a fingerprint, unless its item has been removed meanwhile. */
 export function buildFingerprintInsert(
@@ -75,8 +77,9 @@ export function buildFingerprintInsert(
   {hashHigh, hashLow, signature, contrast, saturation, backgroundFraction},
 ) {
   return {
-    sql: `REPLACE INTO fingerprints (mediaId, hash, ${SIGNATURE_COLUMNS.join(', ')}, contrast, saturation, backgroundFraction)
-      SELECT mediaId, (? << 32) | ?, ${SIGNATURE_COLUMNS.map(() => '?').join(', ')}, ?, ?, ?
+    sql: `REPLACE INTO fingerprints (mediaId, hash, ${SIGNATURE_COLUMNS.join(', ')}, contrast, saturation, backgroundFraction, losslessSize)
+      SELECT mediaId, (? << 32) | ?, ${SIGNATURE_COLUMNS.map(() => '?').join(', ')}, ?, ?, ?,
+        CASE WHEN isScreenshot = 1 AND mimeType = 'image/png' THEN (width << 20) | height END
       FROM mediaItems WHERE mediaId = ?`,
     params: [
       hashHigh,

@@ -2,17 +2,19 @@ const MEDIA_REFERENCE = 'REFERENCES mediaItems (mediaId) ON DELETE CASCADE';
 
 export default [
   // hash has 63 bits, so JavaScript reads and writes it as two halves.
+  // losslessSize encodes the dimensions of a PNG screenshot and is otherwise null.
   `CREATE TABLE fingerprints (
     mediaId INTEGER PRIMARY KEY ${MEDIA_REFERENCE},
     hash INTEGER NOT NULL,
     ${Array.from({length: 12}, (_, index) => `signature${index} INTEGER NOT NULL`).join(', ')},
     contrast REAL NOT NULL,
     saturation REAL NOT NULL,
-    backgroundFraction REAL NOT NULL
+    backgroundFraction REAL NOT NULL,
+    losslessSize INTEGER
   )`,
   ...[0, 16, 32, 48].map(
     shift =>
-      `CREATE INDEX fingerprintsByBand${shift} ON fingerprints ((hash >> ${shift}) & 65535, hash)`,
+      `CREATE INDEX fingerprintsByBand${shift} ON fingerprints ((hash >> ${shift}) & 65535, hash, losslessSize)`,
   ),
 
   // The result of comparing two items, with firstId < secondId. For duplicates,

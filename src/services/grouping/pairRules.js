@@ -66,10 +66,7 @@ export function canBeSameDocument(first, second) {
     return false;
   }
   const areLosslessScreenshots =
-    hasSameDimensions(first, second) &&
-    [first, second].every(
-      item => item.isScreenshot && item.mimeType === 'image/png',
-    );
+    first.losslessSize !== null && first.losslessSize === second.losslessSize;
   const maxDistance = areLosslessScreenshots
     ? MAX_LOSSLESS_SIGNATURE_DISTANCE
     : MAX_DOCUMENT_SIGNATURE_DISTANCE;
