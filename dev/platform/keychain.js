@@ -1,0 +1,52 @@
+import {createError, ErrorCode} from '../../src/utils/errors';
+
+/** Stands in for react-native-keychain. */
+export function createKeychain({state, update, showDialog}) {
+  async function authenticate(prompt) {
+    if (!state.hasScreenLock) {
+      throw createError(
+        ErrorCode.AUTHENTICATION_FAILED,
+        'The device has no screen lock',
+      );
+    }
+    const answer = await showDialog('biometric', {prompt});
+    if (answer !== 'confirm') {
+      throw createError(
+        answer === 'fail'
+          ? ErrorCode.AUTHENTICATION_FAILED
+          : ErrorCode.CANCELLED,
+        `The biometric prompt ended with answer "${answer}"`,
+      );
+    }
+  }
+
+  return {
+    hasScreenLock: async () => state.hasScreenLock,
+    removeKey: async () => update({keychainKey: null, isKeyInvalidated: false}),
+
+    async storeKey(key, prompt) {
+      // iOS writes an item without a prompt, but only on a device with a passcode.
+      if (state.os === 'android' || !state.hasScreenLock) {
+        await authenticate(prompt);
+      }
+      update({
+        keychainKey: Buffer.from(key).toString('hex'),
+        isKeyInvalidated: false,
+      });
+    },
+
+    async readKey(prompt) {
+      if (state.keychainKey === null) {
+        return null;
+      }
+      if (state.isKeyInvalidated) {
+        throw createError(
+          ErrorCode.KEY_INVALIDATED,
+          'The keystore key was permanently invalidated',
+        );
+      }
+      await authenticate(prompt);
+      return new Uint8Array(Buffer.from(state.keychainKey, 'hex'));
+    },
+  };
+}

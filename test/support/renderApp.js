@@ -1,0 +1,29 @@
+import {act, render, screen, waitFor} from '@testing-library/react-native';
+import App from '../../App';
+import {createTestServices} from './createTestServices';
+
+async function mountApp(services) {
+  const onReady = jest.fn();
+  render(<App services={services} onReady={onReady} />);
+  await waitFor(() => expect(onReady).toHaveBeenCalled());
+  await act(() => services.start());
+}
+
+/**
+ * Renders the real app over `createTestServices(options)`. `prepare(app)` runs
+ * before the first render, and `app.relaunch()` kills and reopens the app.
+ */
+export async function renderApp({prepare, ...options} = {}) {
+  const app = await createTestServices(options);
+  await prepare?.(app);
+  await mountApp(app.services);
+
+  app.relaunch = async () => {
+    await app.kill();
+    screen.unmount();
+    await app.restart();
+    await mountApp(app.services);
+    return app;
+  };
+  return app;
+}
