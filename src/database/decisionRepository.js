@@ -1,0 +1,131 @@
+import {buildCategorySource, IS_KEPT, LOCAL_BYTES} from './cleanupPredicates';
+import {selectEntries} from './selectEntries';
+
+const REQUESTED_IDS = '(SELECT value FROM json_each(?))';
+const MONTH_PATTERN = /^\d{4}-\d{2}$/;
+
+/** A deck is a category or a local calendar month such as '2026-05'. */
+export const isMonthDeck = deckId => MONTH_PATTERN.test(deckId);
+
+function buildMonthSource(month) {
+  const toTime = offset =>
+    `strftime('%s', '${month}-01', '${offset} month', 'utc') * 1000`;
+  return `mediaItems AS item WHERE item.isDeletable AND item.takenAt >= ${toTime('+0')} AND item.takenAt < ${toTime('+1')}`;
+}
+
+function buildKeptUpdate(assetIds, isKept) {
+  return {
+    sql: isKept
+      ? 'INSERT OR IGNORE INTO keptItems SELECT value FROM json_each(?)'
+      : `DELETE FROM keptItems WHERE assetId IN ${REQUESTED_IDS}`,
+    params: [JSON.stringify(assetIds)],
+  };
+}
+
+/** Stores the items that the user kept, and the swipes of unfinished reviews. */
+export function createDecisionRepository(database) {
+  return {
+    setKept: (assetIds, isKept) =>
+      database.executeBatch([buildKeptUpdate(assetIds, isKept)]),
+
+    async countKeptItems() {
+      const {rows} = await database.execute(
+        'SELECT COUNT(*) AS itemCount FROM keptItems CROSS JOIN mediaItems USING (assetId)',
+      );
+      return rows[0].itemCount;
+    },
+
+    clearKeptItems: () =>
+      database.executeBatch([
+        {sql: 'DELETE FROM keptItems'},
+        {sql: "DELETE FROM swipes WHERE decision = 'keep'"},
+      ]),
+
+    /** Removes the swipes of `assetIds` from every deck. */
+    async removeSwipes(assetIds) {
+      await database.execute(
+        `DELETE FROM swipes WHERE assetId IN ${REQUESTED_IDS}`,
+        [JSON.stringify(assetIds)],
+      );
+    },
+
+    /** Lists a deck's swipes, oldest first. An item that was kept elsewhere since counts as kept. */
+    async listSwipes(deckId) {
+      const {rows} = await database.execute(
+        `SELECT assetId, ${LOCAL_BYTES} AS bytes, iif(${IS_KEPT}, 'keep', decision) AS decision
+         FROM swipes CROSS JOIN mediaItems AS item USING (assetId)
+         WHERE deckId = ? ORDER BY swipeId`,
+        [deckId],
+      );
+      return rows;
+    },
+
+    listUnswipedEntries(deckId, now) {
+      const [source, order] = isMonthDeck(deckId)
+        ? [`${buildMonthSource(deckId)} AND NOT ${IS_KEPT}`, 'item.takenAt']
+        : [buildCategorySource(deckId, now), 'item.bytes DESC'];
+      return selectEntries(database, {
+        source: `${source} AND item.assetId NOT IN (SELECT assetId FROM swipes WHERE deckId = ?)`,
+        order,
+        params: [deckId],
+      });
+    },
+
+    /** Changing the decision of an existing swipe preserves its position. */
+    saveSwipe: (deckId, assetId, decision) =>
+      database.executeBatch([
+        {
+          sql: `INSERT INTO swipes (deckId, assetId, decision) VALUES (?, ?, ?)
+            ON CONFLICT (assetId, deckId) DO UPDATE SET decision = excluded.decision`,
+          params: [deckId, assetId, decision],
+        },
+        buildKeptUpdate([assetId], decision === 'keep'),
+      ]),
+
+    revertSwipe: (deckId, assetId) =>
+      database.executeBatch([
+        {
+          sql: 'DELETE FROM swipes WHERE deckId = ? AND assetId = ?',
+          params: [deckId, assetId],
+        },
+        buildKeptUpdate([assetId], false),
+      ]),
+
+    async removeKeepSwipes(deckId) {
+      await database.execute(
+        'DELETE FROM swipes WHERE deckId = ? AND assetId IN (SELECT assetId FROM keptItems)',
+        [deckId],
+      );
+    },
+
+    resetMonth(month) {
+      if (!isMonthDeck(month)) {
+        throw new RangeError(`month is "${month}", expected YYYY-MM`);
+      }
+      return database.executeBatch([
+        {sql: 'DELETE FROM swipes WHERE deckId = ?', params: [month]},
+        {
+          sql: `DELETE FROM keptItems WHERE assetId IN (SELECT assetId FROM ${buildMonthSource(month)})`,
+        },
+      ]);
+    },
+
+    /** Lists the months that have items, newest first. The cover is the newest item that is not a screenshot. */
+    async listMonths() {
+      const {rows} = await database.execute(
+        `SELECT month, COUNT(*) AS itemCount, SUM(bytes) AS bytes, SUM(isKept) AS keptCount,
+           SUM(NOT isKept AND EXISTS (
+             SELECT 1 FROM swipes WHERE swipes.assetId = dated.assetId AND deckId = month
+           )) AS markedCount,
+           MAX(iif(isScreenshot, 0, takenAt)) AS coverTakenAt, assetId AS coverAssetId
+         FROM (
+           SELECT strftime('%Y-%m', takenAt / 1000, 'unixepoch', 'localtime') AS month,
+             assetId, takenAt, isScreenshot, ${LOCAL_BYTES} AS bytes, ${IS_KEPT} AS isKept
+           FROM mediaItems AS item WHERE isDeletable
+         ) AS dated
+         WHERE month IS NOT NULL GROUP BY month ORDER BY month DESC`,
+      );
+      return rows;
+    },
+  };
+}
