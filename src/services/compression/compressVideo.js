@@ -37,7 +37,14 @@ function assertSupportedTracks(
       `Movie has ${audioTracks.length} audio tracks`,
     );
   }
-  const {durationMs, frameRate} = videoTracks[0];
+  const {durationMs, frameRate, isHdr, hdrTransfer} = videoTracks[0];
+  // Log footage and Dolby Vision without an HLG or PQ base layer would change colour.
+  if (isHdr && hdrTransfer === null) {
+    throw createSkipError(
+      SkipReason.UNSUPPORTED_FORMAT,
+      'Video has more than 8 bits and neither the HLG nor the PQ transfer',
+    );
+  }
   if (
     ![durationMs, frameRate].every(value => Number.isFinite(value) && value > 0)
   ) {

@@ -21,15 +21,6 @@ function hasSameDuration(track, sourceTrack) {
   );
 }
 
-function hasSameHdr(track, sourceTrack) {
-  const hasSameTransfer =
-    sourceTrack.hdrTransfer === null ||
-    track.hdrTransfer === sourceTrack.hdrTransfer;
-  return sourceTrack.isHdr
-    ? hasSameTransfer && track.bitDepth >= 10
-    : track.hdrTransfer === null;
-}
-
 function hasSameAudio(output, source) {
   return (
     output.audioTracks.length === source.audioTracks.length &&
@@ -74,7 +65,9 @@ export function verifyVideo({source, output, takenAt, location}) {
       track.width === sourceTrack.width && track.height === sourceTrack.height,
     duration: hasSameDuration(track, sourceTrack),
     frameRate: track.frameRate >= sourceTrack.frameRate * MIN_FRAME_RATE_RATIO,
-    hdr: hasSameHdr(track, sourceTrack),
+    hdr:
+      track.hdrTransfer === sourceTrack.hdrTransfer &&
+      track.bitDepth >= sourceTrack.bitDepth,
     audio: hasSameAudio(output, source),
     date: hasSameDate(output, source, takenAt),
     location: location === null || hasLocation(output, location),

@@ -1,0 +1,89 @@
+import {execFile} from 'node:child_process';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+import {probeVideo} from '../../scripts/evaluate/compression/inspectMedia';
+import {compressCandidates} from '../support/compressionFixtures';
+import {createTestServices} from '../support/createTestServices';
+
+const TIMEOUT_MS = 10 * 60 * 1000;
+const DURATION_SECONDS = 8;
+const CREATION_TIME = '2024-04-13T20:35:30.000000Z';
+const LOCATION = '-34.9011-056.1645/';
+
+/** Writes 300 MB of H.264. Strong noise fills that size with few frames, which keeps the encoding short. */
+function generateVideo(outputPath) {
+  const bitrate = String((300e6 * 8) / DURATION_SECONDS);
+  return promisify(execFile)(
+    'ffmpeg',
+    [
+      [
+        '-v',
+        'error',
+        '-f',
+        'lavfi',
+        '-i',
+        'testsrc2=size=1280x720:rate=30,noise=alls=100:allf=t',
+      ],
+      [
+        '-f',
+        'lavfi',
+        '-i',
+        'sine',
+        '-t',
+        String(DURATION_SECONDS),
+        '-c:a',
+        'aac',
+      ],
+      [
+        '-c:v',
+        'libx264',
+        '-preset',
+        'ultrafast',
+        '-b:v',
+        bitrate,
+        '-maxrate',
+        bitrate,
+        '-bufsize',
+        '30M',
+      ],
+      [
+        '-metadata',
+        `creation_time=${CREATION_TIME}`,
+        '-metadata',
+        `location=${LOCATION}`,
+        outputPath,
+      ],
+    ].flat(),
+  );
+}
+
+test(
+  'a 300 MB video becomes about 100 MB of H.265 with the same capture date and location',
+  async () => {
+    const app = await createTestServices({isPro: true});
+    const originalPath = join(app.device.stateDirectory, 'original.mov');
+    await generateVideo(originalPath);
+    const assetIds = app.controls.addAssets([{path: originalPath}]);
+
+    const {jobs} = await compressCandidates(app, 'video');
+    await app.services.compression.trashOriginals('video');
+
+    expect(jobs).toMatchObject([
+      {status: 'done', originalBytes: expect.closeTo(300e6, -7)},
+    ]);
+    const {streams, format} = await probeVideo(
+      app.controls.getAssetPath(jobs[0].resultAssetId),
+    );
+    expect(streams).toMatchObject([
+      {codec_name: 'hevc', width: 1280, height: 720, nb_frames: '240'},
+      {codec_name: 'aac'},
+    ]);
+    expect(Math.abs(format.size - 100e6)).toBeLessThan(10e6);
+    expect(format.tags).toMatchObject({
+      creation_time: CREATION_TIME,
+      location: LOCATION,
+    });
+    expect(app.controls.listTrashedAssetIds()).toEqual(assetIds);
+  },
+  TIMEOUT_MS,
+);
