@@ -8,7 +8,7 @@ import {
 
 // Unrelated hashes differ in about 31 bits, and such pairs are not decoded.
 const MAX_FRAME_HAMMING_DISTANCE = 24;
-const MIN_FRAME_CORRELATION = 0.7;
+const MIN_FRAME_CORRELATION = 0.6;
 
 /** Returns `{isMatch}` from the system burst id, or from the capture times and the pixels. */
 export async function compareBurstFrames(comparer, first, second) {

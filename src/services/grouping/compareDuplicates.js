@@ -1,5 +1,6 @@
 import {
   areSeparateExposures,
+  canBeConsecutiveFrames,
   canBeSameDocument,
   hasSameDimensions,
   isFlat,
@@ -12,7 +13,7 @@ import {compareAge, compareSize, selectKeeper} from './selectKeeper';
 // Differences are in 8-bit levels. At 1,024 pixels one changed digit of small
 // grey text exceeds the document limit, and JPEG quality 20 does not.
 const DOCUMENT_LIMITS = {side: 1024, maxLumaDifference: 18};
-const PHOTO_LIMITS = {side: 320, maxLumaDifference: 26};
+const PHOTO_LIMITS = {side: 320, maxLumaDifference: 20};
 const MAX_CHROMA_DIFFERENCE = 40;
 // Two dark frames differ little because they hold only noise, which does not correlate.
 const MIN_DETAIL_CORRELATION = 0.8;
@@ -76,10 +77,13 @@ export async function comparePhotoDuplicates(comparer, first, second) {
     return {isMatch: false};
   }
   if (Math.max(detailRatio, 1 / detailRatio) >= MIN_SHARPER_DETAIL_RATIO) {
-    return createMatch({
-      keeper: detailRatio > 1 ? first : second,
-      reason: 'sharpest',
-    });
+    // Two very blurred frames share the lowest sharpness score but still differ here.
+    return canBeConsecutiveFrames(first, second)
+      ? {isMatch: false}
+      : createMatch({
+          keeper: detailRatio > 1 ? first : second,
+          reason: 'sharpest',
+        });
   }
   return createMatch(await selectOriginal(comparer, [first, second]));
 }

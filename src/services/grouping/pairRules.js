@@ -10,11 +10,11 @@ export const RULED_OUT = Object.freeze({isMatch: false});
 const MAX_FLAT_CONTRAST = 2;
 const MAX_MONOCHROME_SATURATION = 1;
 const MIN_COLOR_SATURATION = 3;
-const MIN_POSSIBLE_DOCUMENT_BACKGROUND = 0.3;
+const MIN_POSSIBLE_DOCUMENT_BACKGROUND = 0.25;
 const MIN_LIKELY_DOCUMENT_BACKGROUND = 0.45;
 const MAX_FRAME_SIDE_RATIO = 1.15;
 const MAX_COPY_SHARPNESS_RATIO = 1.5;
-const MAX_DOCUMENT_SIGNATURE_DISTANCE = 25;
+const MAX_DOCUMENT_SIGNATURE_DISTANCE = 30;
 const MAX_LOSSLESS_SIGNATURE_DISTANCE = 0.1;
 
 const isWithinRatio = (first, second, ratio) =>
@@ -34,9 +34,14 @@ export const isPossibleDocument = item =>
   item.isScreenshot ||
   item.backgroundFraction >= MIN_POSSIBLE_DOCUMENT_BACKGROUND;
 
-const isLikelyDocument = item =>
-  item.isScreenshot ||
-  item.backgroundFraction >= MIN_LIKELY_DOCUMENT_BACKGROUND;
+// Stricter, because a photo of a clear sky or a plain wall can be a burst frame. Cameras write no PNG.
+const areLikelyDocuments = items =>
+  items.every(isPossibleDocument) &&
+  items.some(
+    item =>
+      item.mimeType === 'image/png' ||
+      item.backgroundFraction >= MIN_LIKELY_DOCUMENT_BACKGROUND,
+  );
 
 /** True for pairs that exist on purpose: RAW and JPEG, colour and black-and-white, or an excluded pair. */
 export function isDeliberatePair(first, second) {
@@ -83,7 +88,7 @@ export function canBeConsecutiveFrames(first, second) {
     Math.abs(first.takenAt - second.takenAt) <= BURST_INTERVAL_MS &&
     isWithinRatio(first.width, second.width, MAX_FRAME_SIDE_RATIO) &&
     isWithinRatio(first.height, second.height, MAX_FRAME_SIDE_RATIO) &&
-    !(isLikelyDocument(first) && isLikelyDocument(second)) &&
+    !areLikelyDocuments([first, second]) &&
     ![first, second].some(item => item.isScreenshot || isFlat(item))
   );
 }
