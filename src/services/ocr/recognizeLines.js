@@ -1,11 +1,16 @@
 import {partition, sumBy} from 'es-toolkit';
 import {findDominantAxis, flipBox, getAxisOffset} from './geometry';
+import {mergeOverlappingBoxes} from './mergeOverlappingBoxes';
 
 const PROBE_COUNT = 3;
 const CERTAIN_CONFIDENCE = 0.95;
 const MIN_CERTAIN_LENGTH = 24;
 const MIN_CONFIDENCE = 0.55;
 const MAX_LINE_COUNT = 400;
+
+function sortByLength(boxes) {
+  return [...boxes].sort((first, second) => second.width - first.width);
+}
 
 function scoreLines(lines) {
   return sumBy(lines, ({text, confidence}) => text.length * confidence ** 4);
@@ -50,10 +55,13 @@ async function recognizeParallelLines(models, image, boxes) {
 
 /** Reads the detected `boxes` and returns the legible lines, each with its box in reading direction. */
 export async function recognizeLines(models, image, boxes) {
-  const longestBoxes = [...boxes]
-    .sort((first, second) => second.width - first.width)
-    .slice(0, MAX_LINE_COUNT);
-  const mainAxis = findDominantAxis(longestBoxes);
+  const mainAxis = findDominantAxis(boxes);
+  const longestBoxes = sortByLength(
+    mergeOverlappingBoxes(
+      sortByLength(boxes).slice(0, MAX_LINE_COUNT),
+      mainAxis,
+    ),
+  );
   const [mainBoxes, crossingBoxes] = partition(
     longestBoxes,
     box => Math.abs(getAxisOffset(box.angle, mainAxis)) < Math.PI / 4,

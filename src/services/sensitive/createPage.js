@@ -30,8 +30,15 @@ export function createPage(ocrRows) {
     row.map(segment => prepareSegment(segment, rowIndex)),
   );
   const segments = rows.flat();
-  const joinCompact = selection =>
-    selection.map(segment => segment.compact).join('|');
+  const joinLetters = isIncluded =>
+    rows
+      .map(row =>
+        row
+          .filter(isIncluded)
+          .map(segment => segment.compact)
+          .join(''),
+      )
+      .join('|');
   return {
     rows,
     segments,
@@ -39,7 +46,7 @@ export function createPage(ocrRows) {
     foldedText: rows
       .map(row => row.map(segment => segment.folded).join(' '))
       .join('\n'),
-    letters: joinCompact(segments),
-    labelLetters: joinCompact(segments.filter(segment => !segment.isProse)),
+    letters: joinLetters(() => true),
+    labelLetters: joinLetters(segment => !segment.isProse),
   };
 }
