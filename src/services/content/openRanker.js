@@ -1,0 +1,97 @@
+import nearestGraph from '../../assets/graphs/rankingNearest.generated';
+import scoreGraph from '../../assets/graphs/rankingScore.generated';
+import sortGraph from '../../assets/graphs/rankingSort.generated';
+import {createBundledSession} from '../createBundledSession';
+import {BLOCK_ROW_COUNT} from './createCodeMatrix';
+import {VECTOR_SIZE, quantizeVector} from './vectors';
+
+const createFloatTensor = (data, dims = [data.length]) => ({
+  type: 'float32',
+  data,
+  dims,
+});
+
+const createCodeTensor = data => ({
+  type: 'uint8',
+  data,
+  dims: [data.length / VECTOR_SIZE, VECTOR_SIZE],
+});
+
+const createBlockFeeds = block => ({
+  codes: createCodeTensor(block.codes),
+  scales: createFloatTensor(block.scales),
+});
+
+const createLimitFeeds = ({minCosine, limit}) => ({
+  minCosine: createFloatTensor(Float32Array.of(minCosine)),
+  limit: {type: 'int32', data: Int32Array.of(limit), dims: [1]},
+});
+
+/** Quantises query vectors for the ranker's functions. */
+export function createQueryFeeds(vectors) {
+  const codes = new Uint8Array(vectors.length * VECTOR_SIZE);
+  const scales = new Float32Array(vectors.length);
+  vectors.forEach((vector, index) => {
+    const {code, scale} = quantizeVector(vector);
+    codes.set(code, index * VECTOR_SIZE);
+    scales[index] = scale;
+  });
+  return {
+    queryCodes: createCodeTensor(codes),
+    queryScales: createFloatTensor(scales, [vectors.length, 1]),
+  };
+}
+
+/** Opens the ONNX graphs that compare queries with a code matrix. */
+export async function openRanker(platform) {
+  const sessions = await Promise.all(
+    [scoreGraph, sortGraph, nearestGraph].map(graph =>
+      createBundledSession(platform, graph),
+    ),
+  );
+  const [scoreSession, sortSession, nearestSession] = sessions;
+
+  return {
+    /** `[{mediaId, score}]`, best first; the score is the lowest cosine over the queries. */
+    async rankRows(matrix, queryFeeds, {minCosine, limit}) {
+      const blocks = [...matrix.blocks];
+      if (blocks.length === 0) {
+        return [];
+      }
+      const scores = new Float32Array(blocks.length * BLOCK_ROW_COUNT);
+      for (const [index, block] of blocks.entries()) {
+        const output = await scoreSession.run({
+          ...queryFeeds,
+          ...createBlockFeeds(block),
+        });
+        scores.set(output.scores.data, index * BLOCK_ROW_COUNT);
+      }
+      const {topRows, topScores} = await sortSession.run({
+        scores: createFloatTensor(scores),
+        ...createLimitFeeds({minCosine, limit: limit ?? scores.length}),
+      });
+      return Array.from(topRows.data, (row, index) => ({
+        mediaId: matrix.getMediaId(row),
+        score: topScores.data[index],
+      }));
+    },
+
+    /** For each query, `matchCount` rows of `block` reach `minCosine`, and `hits` has the best `limit`. */
+    async findNearestRows(block, queryFeeds, {minCosine, limit}) {
+      const {topRows, topCosines, matchCounts} = await nearestSession.run({
+        ...queryFeeds,
+        ...createBlockFeeds(block),
+        ...createLimitFeeds({minCosine, limit}),
+      });
+      return Array.from(matchCounts.data, (matchCount, queryIndex) => ({
+        matchCount,
+        hits: Array.from({length: Math.min(matchCount, limit)}, (_, rank) => ({
+          mediaId: block.mediaIds[topRows.data[queryIndex * limit + rank]],
+          score: topCosines.data[queryIndex * limit + rank],
+        })),
+      }));
+    },
+
+    release: () => Promise.all(sessions.map(session => session.release())),
+  };
+}

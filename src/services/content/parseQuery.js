@@ -1,0 +1,47 @@
+import {deburr, uniq} from 'es-toolkit';
+
+const MAX_PHRASE_WORD_COUNT = 4;
+
+export function splitWords(text) {
+  return deburr(text.toLowerCase()).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+function matchLongestPhrase(lexicon, words, startIndex) {
+  const maxCount = Math.min(MAX_PHRASE_WORD_COUNT, words.length - startIndex);
+  for (let wordCount = maxCount; wordCount > 0; wordCount--) {
+    const phrase = words.slice(startIndex, startIndex + wordCount).join(' ');
+    if (Object.hasOwn(lexicon.phrases, phrase)) {
+      return {concept: lexicon.concepts[lexicon.phrases[phrase]], wordCount};
+    }
+  }
+  return null;
+}
+
+/** Splits English `text` into concept names and the words that `lexicon` lacks. */
+export function parseQuery(lexicon, text) {
+  const words = splitWords(text);
+  const concepts = [];
+  const unknownWords = [];
+  let index = 0;
+  while (index < words.length) {
+    const match = matchLongestPhrase(lexicon, words, index);
+    if (match) {
+      concepts.push(match.concept);
+    } else if (!lexicon.fillerWords.includes(words[index])) {
+      unknownWords.push(words[index]);
+    }
+    index += match?.wordCount ?? 1;
+  }
+  return {concepts: uniq(concepts), unknownWords: uniq(unknownWords)};
+}
+
+/** Concepts with a phrase that starts with `prefix`, most useful first. */
+export function listCompletions(lexicon, prefix) {
+  const start = splitWords(prefix).join(' ');
+  const conceptIds = new Set(
+    Object.keys(lexicon.phrases)
+      .filter(phrase => phrase.startsWith(start))
+      .map(phrase => lexicon.phrases[phrase]),
+  );
+  return lexicon.concepts.filter((_, conceptId) => conceptIds.has(conceptId));
+}
