@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'lucide-react-native',
   'nanoid',
+  'nitro-core',
   'react-redux',
 ];
 const SCREEN_DIRECTORIES = '/test/(acceptance|components|platform|screens)/';

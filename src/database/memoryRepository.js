@@ -8,7 +8,7 @@ export function createMemoryRepository(database) {
      */
     async listCandidates(ranges, limit) {
       const {rows} = await database.execute(
-        `SELECT item.*, ocrTexts.classifierVersion IS NOT NULL AS isScored
+        `SELECT item.*, ocrTexts.isScored
          FROM json_each(?) AS timeRange
          CROSS JOIN mediaItems item ON item.takenAt >= timeRange.value ->> 0 AND item.takenAt < timeRange.value ->> 1
          LEFT JOIN ocrTexts USING (mediaId)
