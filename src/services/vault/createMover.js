@@ -88,43 +88,55 @@ export function createMover({
     }
   }
 
-  /** Erases what the app derived from the entry's assets that have left the gallery, and returns their IDs. */
-  async function completeJournalEntry(entryId) {
-    const assetIds = await storage.readJournalEntry(entryId);
+  async function findRemovedAssetIds(assetIds) {
     const assetsById = await getAssetsById(assetIds);
-    const movedAssetIds = assetIds.filter(assetId => !assetsById[assetId]);
-    if (movedAssetIds.length > 0) {
+    return assetIds.filter(assetId => !assetsById[assetId]);
+  }
+
+  async function eraseDerivedData(assetIds) {
+    if (assetIds.length > 0) {
       await files.remove(`${files.cacheDirectory}/share`);
-      await library.eraseItems(movedAssetIds);
+      await library.eraseItems(assetIds);
     }
-    await storage.removeJournalEntry(entryId);
-    return new Set(movedAssetIds);
+  }
+
+  async function requestTrash(assetIds) {
+    try {
+      const {status, trashedAssetIds} = await lockGuard.runSystemPrompt(() =>
+        trash.trashItems(assetIds, {kind: 'vault'}),
+      );
+      return {
+        trashedAssetIds,
+        failureCode:
+          status === 'cancelled' || status === 'partial'
+            ? ErrorCode.CANCELLED
+            : VaultErrorCode.ASSET_CHANGED,
+      };
+    } catch (error) {
+      // The request can fail after some originals were trashed, so the gallery decides.
+      return {
+        trashedAssetIds: await findRemovedAssetIds(assetIds),
+        failureCode: error.code,
+      };
+    }
   }
 
   async function trashOriginals(copies) {
-    let entryId;
-    let failureCode = VaultErrorCode.TRASH_FAILED;
-    try {
-      entryId = await storage.writeJournalEntry(getAssetIds(copies));
-      const {status} = await lockGuard.runSystemPrompt(() =>
-        trash.trashItems(getAssetIds(copies), {kind: 'vault'}),
-      );
-      if (status === 'cancelled' || status === 'partial') {
-        failureCode = ErrorCode.CANCELLED;
-      }
-    } catch (error) {
-      // The request can fail after some originals were trashed, so the gallery decides the outcome below.
-      if (error.code === ErrorCode.DISK_FULL) {
-        failureCode = error.code;
-      }
-    }
-    const movedAssetIds = entryId
-      ? await completeJournalEntry(entryId)
-      : new Set();
+    const assetIds = getAssetIds(copies);
+    const entryId = await storage
+      .writeJournalEntry(assetIds)
+      .catch(async error => {
+        await rollBackCopies(copies);
+        throw error;
+      });
+    const {trashedAssetIds, failureCode} = await requestTrash(assetIds);
+    const trashedIdSet = new Set(trashedAssetIds);
     const [movedCopies, unmovedCopies] = partition(copies, ({asset}) =>
-      movedAssetIds.has(asset.assetId),
+      trashedIdSet.has(asset.assetId),
     );
     await rollBackCopies(unmovedCopies);
+    await eraseDerivedData(trashedAssetIds);
+    await storage.removeJournalEntry(entryId);
     return {movedCopies, failures: toFailures(unmovedCopies, failureCode)};
   }
 
@@ -140,10 +152,12 @@ export function createMover({
         );
       },
     );
-    const assetsById = await getAssetsById(getAssetIds(run.results));
+    // The trash takes only assets that have a current library row.
+    const currentItems = await library.refreshItems(getAssetIds(run.results));
+    const itemsById = keyBy(currentItems, item => item.assetId);
     const [copies, staleCopies] = partition(
       run.results,
-      ({asset}) => assetsById[asset.assetId]?.modifiedAt === asset.modifiedAt,
+      ({asset}) => itemsById[asset.assetId]?.modifiedAt === asset.modifiedAt,
     );
     await rollBackCopies(staleCopies);
     return {
@@ -195,7 +209,9 @@ export function createMover({
   async function completeInterruptedMoves() {
     try {
       for (const entryId of await storage.listJournalEntries()) {
-        await completeJournalEntry(entryId);
+        const assetIds = await storage.readJournalEntry(entryId);
+        await eraseDerivedData(await findRemovedAssetIds(assetIds));
+        await storage.removeJournalEntry(entryId);
       }
     } catch (error) {
       // The entry remains, and the next start tries again.

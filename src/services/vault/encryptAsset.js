@@ -62,9 +62,20 @@ async function exportDerivedImages(
 }
 
 async function verifyVaultFile(platform, {path, dataKey, directory, onChunk}) {
-  const file = await openVaultFile(platform, {path, dataKey});
-  for (const section of file.metadata.sections) {
-    await file.extractSection(section, `${directory}/verification`, onChunk);
+  try {
+    const file = await openVaultFile(platform, {path, dataKey});
+    for (const section of file.metadata.sections) {
+      await file.extractSection(section, `${directory}/verification`, onChunk);
+    }
+  } catch (error) {
+    // INTEGRITY_FAILED would tell the user that their own file is damaged.
+    throw error.code === ErrorCode.INTEGRITY_FAILED
+      ? createError(
+          VaultErrorCode.VERIFICATION_FAILED,
+          'The new vault file does not decrypt',
+          error,
+        )
+      : error;
   }
 }
 

@@ -1,0 +1,158 @@
+import {randomBytes} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import {
+  KEY_RECORD_BYTES,
+  TAG_BYTES,
+} from '../../../src/services/vault/keyRecord';
+import {
+  openVaultFile,
+  writeVaultFile,
+} from '../../../src/services/vault/vaultFile';
+import {createTestServices} from '../../support/createTestServices';
+import {
+  corruptFile,
+  getVaultFilePath,
+  hashData,
+  listVaultItems,
+  PROMPT,
+  readVaultItem,
+} from '../../support/vaultFixtures';
+
+const CHUNK_BYTES = 16;
+const RECORD_BYTES = CHUNK_BYTES + TAG_BYTES;
+const INTEGRITY_ERROR = {code: 'INTEGRITY_FAILED'};
+const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures/vault');
+
+async function createFile(byteCount = 3 * CHUNK_BYTES) {
+  const {platform} = await createTestServices();
+  const [sourcePath, vaultPath, outputPath] = ['source', 'vault', 'output'].map(
+    name => `${platform.files.cacheDirectory}/${name}`,
+  );
+  const data = randomBytes(byteCount);
+  const keys = {
+    dataKey: randomBytes(32),
+    keyRecord: randomBytes(KEY_RECORD_BYTES),
+  };
+  const sources = [
+    {
+      path: sourcePath,
+      role: 'primary',
+      bytes: byteCount,
+      sha256: hashData(data),
+    },
+  ];
+  fs.writeFileSync(sourcePath, data);
+
+  const write = () =>
+    writeVaultFile(platform, {
+      path: vaultPath,
+      keys,
+      metadata: {},
+      sources,
+      chunkBytes: CHUNK_BYTES,
+    });
+  async function read(dataKey = keys.dataKey) {
+    const file = await openVaultFile(platform, {path: vaultPath, dataKey});
+    await file.extractSection(file.metadata.sections[0], outputPath);
+    return fs.readFileSync(outputPath);
+  }
+  await write();
+  return {data, vaultPath, write, read, encrypted: fs.readFileSync(vaultPath)};
+}
+
+test.each([
+  0,
+  1,
+  CHUNK_BYTES - 1,
+  CHUNK_BYTES,
+  CHUNK_BYTES + 1,
+  3 * CHUNK_BYTES,
+])('round-trips a section of %i bytes', async byteCount => {
+  const {data, read} = await createFile(byteCount);
+
+  expect(await read()).toEqual(data);
+});
+
+test('rejects a change to any single byte', async () => {
+  const {vaultPath, encrypted, read} = await createFile();
+
+  for (let offset = 0; offset < encrypted.length; offset++) {
+    fs.writeFileSync(vaultPath, encrypted);
+    corruptFile(vaultPath, offset);
+    await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+  }
+});
+
+test('rejects truncation at any length', async () => {
+  const {vaultPath, encrypted, read} = await createFile();
+
+  for (let length = 0; length < encrypted.length; length++) {
+    fs.writeFileSync(vaultPath, encrypted.subarray(0, length));
+    await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+  }
+});
+
+test('rejects appended bytes', async () => {
+  const {vaultPath, encrypted, read} = await createFile();
+
+  fs.appendFileSync(vaultPath, encrypted.subarray(-RECORD_BYTES));
+
+  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+});
+
+test('rejects reordered chunks', async () => {
+  const {vaultPath, encrypted, read} = await createFile();
+  const [secondLastRecord, lastRecord] = [
+    encrypted.subarray(-2 * RECORD_BYTES, -RECORD_BYTES),
+    encrypted.subarray(-RECORD_BYTES),
+  ];
+
+  fs.writeFileSync(
+    vaultPath,
+    Buffer.concat([
+      encrypted.subarray(0, -2 * RECORD_BYTES),
+      lastRecord,
+      secondLastRecord,
+    ]),
+  );
+
+  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+});
+
+test('rejects a chunk from another file with the same content and data key', async () => {
+  const {vaultPath, encrypted, write, read} = await createFile();
+  await write();
+  const otherRecord = fs.readFileSync(vaultPath).subarray(-RECORD_BYTES);
+
+  fs.writeFileSync(
+    vaultPath,
+    Buffer.concat([encrypted.subarray(0, -RECORD_BYTES), otherRecord]),
+  );
+
+  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+});
+
+test('rejects another data key', async () => {
+  const {read} = await createFile();
+
+  await expect(read(randomBytes(32))).rejects.toMatchObject(INTEGRITY_ERROR);
+});
+
+test('opens the version 1 fixture with only its recovery code', async () => {
+  const expected = JSON.parse(
+    fs.readFileSync(`${FIXTURE_DIRECTORY}/version1.json`, 'utf8'),
+  );
+  const app = await createTestServices();
+  fs.cpSync(
+    `${FIXTURE_DIRECTORY}/version1.vault`,
+    getVaultFilePath(app, 'fixture'),
+  );
+
+  await app.services.vault.recover(expected.recoveryCode, PROMPT);
+
+  expect(listVaultItems(app)).toMatchObject([expected.metadata]);
+  expect((await readVaultItem(app, 'fixture')).toString()).toBe(
+    expected.content,
+  );
+});
