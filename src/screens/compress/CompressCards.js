@@ -1,3 +1,10 @@
+import CompressCard from './CompressCard';
+
 export default function CompressCards() {
-  return null;
+  return (
+    <>
+      <CompressCard kind="video" />
+      <CompressCard kind="photo" />
+    </>
+  );
 }
