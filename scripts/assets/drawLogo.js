@@ -1,24 +1,28 @@
 import {colors} from '../../src/styles/theme';
 
-// The logo is drawn on Android's 108-unit adaptive icon grid, inside its 66-unit safe circle.
-const CARD = 'x="39.5" y="34" width="30" height="39" rx="6"';
-const CARD_ANGLES = [-26, -9, 9];
-const FRONT_TRANSFORM = 'translate(1 -1) rotate(9 54 70)';
+// The logo is drawn around the centre of Android's 108-unit adaptive icon grid, inside its 66-unit safe circle.
+const CARD = 'x="-15" y="-19.5" width="30" height="39" rx="6"';
+// From back to front.
+const CARD_TRANSFORMS = [
+  'translate(42.5 55.5) rotate(-17) scale(0.74)',
+  'translate(51 53.5) rotate(-5) scale(0.86)',
+  'translate(62 54) rotate(9)',
+];
 const LANDSCAPE =
-  'M36 70l13-13.5a2 2 0 0 1 2.9 0l6.1 6.5 3.2-3.2a2 2 0 0 1 2.8 0l9 9.2V76H36z';
+  'M-18.5 16.5l13-13.5a2 2 0 0 1 2.9 0l6.1 6.5 3.2-3.2a2 2 0 0 1 2.8 0l9 9.2v7h-37z';
 const SPARKLE =
-  'M61 38.5q1.1 6.4 7.5 7.5q-6.4 1.1-7.5 7.5q-1.1-6.4-7.5-7.5q6.4-1.1 7.5-7.5z';
+  'M3.5-14.5q1.1 6.4 7.5 7.5q-6.4 1.1-7.5 7.5q-1.1-6.4-7.5-7.5q6.4-1.1 7.5-7.5z';
 
-const drawCard = (angle, fill, gapColor) =>
-  `<rect ${CARD} transform="translate(1 -1) rotate(${angle} 54 70)" fill="${fill}" stroke="${gapColor}" stroke-width="3" paint-order="stroke"/>`;
+const drawCard = (transform, fill, gapColor) =>
+  `<rect ${CARD} transform="${transform}" fill="${fill}" stroke="${gapColor}" stroke-width="3" paint-order="stroke"/>`;
 
-/** A fanned stack of photo cards with a sparkle. `cardFills` run from back to front. */
+/** A fanned stack of photo cards with a sparkle. */
 const drawStack = ({cardFills, gapColor, detailColor}) => `
   <clipPath id="front"><rect ${CARD}/></clipPath>
-  ${CARD_ANGLES.map((angle, index) => drawCard(angle, cardFills[index], gapColor)).join('')}
-  <g transform="${FRONT_TRANSFORM}" fill="${detailColor}">
+  ${CARD_TRANSFORMS.map((transform, index) => drawCard(transform, cardFills[index], gapColor)).join('')}
+  <g transform="${CARD_TRANSFORMS.at(-1)}" fill="${detailColor}">
     <path d="${LANDSCAPE}" clip-path="url(#front)" opacity="0.5"/>
-    <path d="${SPARKLE}" transform="translate(-3 0.5)"/>
+    <path d="${SPARKLE}"/>
   </g>`;
 
 const wrapSvg = (visibleUnits, content) => {

@@ -2,6 +2,7 @@ import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import {chunk} from 'es-toolkit';
 import {toByteArray} from 'react-native-quick-base64';
 import {createError, ErrorCode} from '../utils/errors';
+import {files} from './files';
 import {
   startObservingGallery,
   subscribeToGalleryChanges,
@@ -14,7 +15,6 @@ import {toAsset} from './toAsset';
 // 'location' and 'playableDuration' would open every file on Android.
 const INCLUDED_FIELDS = ['filename', 'fileSize', 'imageSize'];
 const LOOKUP_BATCH_SIZE = 500;
-const MAX_OUTPUT_PIXELS = 4194304;
 const WHOLE_IMAGE = {x: 0, y: 0, width: 1, height: 1};
 
 /** Without full access both systems list a subset and no error, which would look like deletions. */
@@ -77,12 +77,7 @@ export const gallery = {
     return asset.uri;
   },
 
-  async readPixels(assetId, {width, height, fit = 'inside', region}) {
-    if (!(width >= 1 && height >= 1 && width * height <= MAX_OUTPUT_PIXELS)) {
-      throw new RangeError(
-        `Output size is ${width}x${height}; expected 1 to ${MAX_OUTPUT_PIXELS} pixels`,
-      );
-    }
+  async readPixels(assetId, {width, height, fit, region}) {
     const {base64, ...size} = await MediaAccess.readPixels(assetId, {
       width,
       height,
@@ -100,9 +95,16 @@ export const gallery = {
   exportThumbnail: (assetId, {maxSide, path}) =>
     MediaAccess.exportThumbnail(assetId, maxSide, path),
 
-  exportOriginal: (assetId, outputDirectory) =>
-    MediaAccess.exportOriginal(assetId, outputDirectory),
+  async exportOriginal(assetId, outputDirectory) {
+    await files.createDirectory(outputDirectory);
+    return MediaAccess.exportOriginal(assetId, outputDirectory);
+  },
 
-  importOriginal: ({resources, takenAt, location = null, isFavorite = false}) =>
-    MediaAccess.importOriginal({resources, takenAt, location, isFavorite}),
+  importOriginal: ({resources, takenAt, location, isFavorite}) =>
+    MediaAccess.importOriginal({
+      resources,
+      takenAt: takenAt ?? Date.now(),
+      location: location ?? null,
+      isFavorite: Boolean(isFavorite),
+    }),
 };

@@ -1,3 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
-export const keyValueStore = createAsyncStorage('rollsift');
+const storage = createAsyncStorage('rollsift');
+
+export const keyValueStore = {
+  getItem: key => storage.getItem(key),
+  setItem: (key, value) => storage.setItem(key, value),
+  removeItem: key => storage.removeItem(key),
+};
