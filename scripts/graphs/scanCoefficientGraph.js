@@ -1,15 +1,21 @@
 import {range} from 'es-toolkit';
 import {GraphBuilder} from '../onnx/GraphBuilder';
-import {addImageInput, addLuma, addMean, computeDctWeight} from './imageNodes';
+import {
+  addImageInput,
+  addLuma,
+  addMean,
+  addSquare,
+  computeDctWeight,
+} from './imageNodes';
 
 const BLOCK_SIDE = 8;
 // Above the rounding error of a decoder.
 const MIN_MAGNITUDE = 2;
 
 /**
- * Returns the fraction of an image's JPEG block coefficients that are not zero.
- * Shrinking or compressing a photo lowers it, and enlarging or encoding the
- * result at a higher quality does not restore it.
+ * Measures an image's JPEG block coefficients. Compression lowers the fraction
+ * that is not zero and shrinking lowers the energy of the upper frequencies;
+ * encoding at a higher quality or enlarging restores neither.
  */
 export default function buildScanCoefficientGraph() {
   const graph = new GraphBuilder();
@@ -41,6 +47,21 @@ export default function buildScanCoefficientGraph() {
     'FLOAT',
     [],
     addMean(graph, graph.addCast(isNonzero, 'FLOAT')),
+  );
+  const isHighFrequency = range(BLOCK_SIDE).flatMap(horizontal =>
+    range(BLOCK_SIDE).map(vertical =>
+      Number(Math.max(horizontal, vertical) >= BLOCK_SIDE / 2),
+    ),
+  );
+  const highFrequencies = graph.addNode('Mul', [
+    coefficients,
+    graph.addConstant(isHighFrequency, [BLOCK_SIDE, BLOCK_SIDE, 1, 1]),
+  ]);
+  graph.addOutput(
+    'highFrequencyEnergy',
+    'FLOAT',
+    [],
+    addMean(graph, addSquare(graph, highFrequencies)),
   );
   return graph.serializeModel();
 }

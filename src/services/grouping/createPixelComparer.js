@@ -4,6 +4,7 @@ import coefficientGraph from '../../assets/graphs/scanCoefficient.generated';
 import differenceGraph from '../../assets/graphs/scanDifference.generated';
 import {readPixels, toPixelTensor} from '../library/readPixels';
 import {createLazySession} from '../scan/createLazySession';
+import {hasSameDimensions} from './pairRules';
 
 const MIN_COMPARISON_SIDE = 32;
 const THUMBNAIL_SIDE = 48;
@@ -104,7 +105,9 @@ export function createPixelComparer(platform) {
       const [first, second] = await Promise.all(
         tensors.map(pixels => runGraph(sessions.coefficient, {pixels})),
       );
-      return first.nonzeroFraction / second.nonzeroFraction;
+      return hasSameDimensions(larger, smaller)
+        ? first.nonzeroFraction / second.nonzeroFraction
+        : first.highFrequencyEnergy / second.highFrequencyEnergy;
     },
 
     clearCache: () => thumbnails.clear(),
