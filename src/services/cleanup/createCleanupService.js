@@ -34,7 +34,13 @@ function toGroups(rows) {
 }
 
 /** The suggestions of each category, their totals, and the user's decisions to keep items. */
-export function createCleanupService({platform, database, events, library}) {
+export function createCleanupService({
+  platform,
+  database,
+  events,
+  library,
+  grouping,
+}) {
   const {clock} = platform;
   const categoryRepository = createCategoryRepository(database);
   const groupRepository = createGroupReviewRepository(database);
@@ -135,6 +141,11 @@ export function createCleanupService({platform, database, events, library}) {
     /** A kept item is left out of every category until the decision is reverted. */
     async setKept(assetIds, isKept) {
       await decisionRepository.setKept(assetIds, isKept);
+      emitChange();
+    },
+
+    async setKeeper(groupId, assetId) {
+      await grouping.setKeeper(groupId, assetId);
       emitChange();
     },
 

@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import {createDecisionRepository} from '../../database/decisionRepository';
 
 /** Stores swipe reviews. A `deckId` is a category or a month such as '2026-05'. */
@@ -30,16 +31,21 @@ export function createSwipeService({platform, database, events, library}) {
 
     resetMonth: month => announceChange(repository.resetMonth(month)),
 
-    /** Lists `{month, itemCount, bytes, keptCount, markedCount, coverItem}`, newest first. */
+    /** Lists `{month, startsAt, itemCount, bytes, swipedCount, isReviewed, coverItem}`, newest first. */
     async listMonths() {
       const months = await repository.listMonths();
       const coverItems = await library.getItems(
-        months.map(month => month.coverAssetId),
+        months.map(totals => totals.coverAssetId),
       );
       const itemsById = new Map(coverItems.map(item => [item.assetId, item]));
-      return months.map(month => ({
-        ...month,
-        coverItem: itemsById.get(month.coverAssetId),
+      return months.map(totals => ({
+        month: totals.month,
+        startsAt: parseISO(totals.month).getTime(),
+        itemCount: totals.itemCount,
+        bytes: totals.bytes,
+        swipedCount: totals.keptCount + totals.markedCount,
+        isReviewed: totals.keptCount === totals.itemCount,
+        coverItem: itemsById.get(totals.coverAssetId),
       }));
     },
   };
