@@ -62,8 +62,9 @@ export function createDevice({
       }
       if (state[name] !== value) {
         state[name] = value;
-        events.emit(name, value);
+        // The preview's copy of the state has to be current before the app's listeners run.
         events.emit('stateChanged', {[name]: value});
+        events.emit(name, value);
       }
     }
   }

@@ -1,5 +1,5 @@
 import {setMaxListeners} from 'node:events';
-import {mapValues} from 'es-toolkit';
+import {mapValues, once} from 'es-toolkit';
 import {version as appVersion} from '../../package.json';
 import {createFakeBilling} from '../fakeBilling';
 import {createCrypto} from './crypto';
@@ -91,11 +91,11 @@ export function createNodePlatform(device, {packBaseUrl}) {
       views: {VideoPlayer: 'VideoPlayer'},
     },
 
-    async kill() {
+    kill: once(async () => {
       exitController.abort();
       device.controls.cancelDialogs();
       device.update({isCaptureProtected: false, keepAliveNotice: null});
-      await Promise.all(exitHandlers.splice(0).map(handler => handler()));
-    },
+      await Promise.all(exitHandlers.map(handler => handler()));
+    }),
   };
 }

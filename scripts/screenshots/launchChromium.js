@@ -1,0 +1,33 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {chromium} from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findExecutable() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap(directory =>
+      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    )
+    .find(candidate => fs.existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}; install Chromium or set CHROMIUM_PATH`,
+    );
+  }
+  return executablePath;
+}
+
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? findExecutable(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--font-render-hinting=none',
+    ],
+  });
+}
