@@ -3,12 +3,12 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {groupBy, mapValues} from 'es-toolkit';
 import {classifySignals} from '../../../src/services/sensitive/classifySignals';
-import {measureSignals} from '../../../src/services/sensitive/measureSignals';
 import {buildPacks} from '../../packs/buildPacks';
 import {computeSha256} from '../../packs/writePack';
 import {computeCalibrationError, fitClassifier} from './fitClassifier';
 import {listSamples} from './listSamples';
 import {listBackgroundPaths} from './loadAssets';
+import {measureSamples} from './measureSamples';
 import {CACHE_DIRECTORY, recognizeSamples} from './recognizeSamples';
 
 const SEED = 1;
@@ -65,10 +65,7 @@ async function trainClassifier({workers, refresh}) {
     descriptions,
     Number(workers),
   );
-  const samples = recognizedSamples.map(sample => ({
-    ...sample,
-    signals: measureSignals(sample.rows),
-  }));
+  const samples = measureSamples(recognizedSamples, SEED);
 
   const types = fitClassifier(samples);
   const classifier = {

@@ -12,6 +12,14 @@ function detectScript(lines) {
     : 'und-Latn';
 }
 
+/** Converts OCR rows to the lines that the text repository stores. */
+export function createLines(rows) {
+  return rows.map(segments => {
+    const text = getRowText(segments);
+    return {text, segments, tokens: tokenizeText(text)};
+  });
+}
+
 export function createTextService({platform, database, packs}) {
   const repository = createTextRepository(database);
   const modelMutex = new Mutex();
@@ -60,10 +68,7 @@ export function createTextService({platform, database, packs}) {
     if (item.type !== 'photo') {
       return;
     }
-    const lines = (await recognizeItem(item)).map(segments => {
-      const text = getRowText(segments);
-      return {text, segments, tokens: tokenizeText(text)};
-    });
+    const lines = createLines(await recognizeItem(item));
     await repository.replaceText(item.mediaId, {
       lines,
       lang: detectScript(lines),

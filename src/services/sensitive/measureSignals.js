@@ -9,6 +9,9 @@ function measurePageSignals(page) {
   const proseSegments = page.segments.filter(segment => segment.isProse);
   const priceCount =
     page.foldedText.match(/\d[.,]\d\d(?![\d./-])/g)?.length ?? 0;
+  const codeLineCount = page.segments.filter(segment =>
+    /[;{}]$|==|=>|\w\(\)/.test(segment.text),
+  ).length;
   return {
     denseText: scaleToUnit(
       sumBy(page.segments, segment => segment.text.length),
@@ -16,6 +19,7 @@ function measurePageSignals(page) {
       900,
     ),
     prose: scaleToUnit(proseSegments.length, 1, 8),
+    sourceCode: scaleToUnit(codeLineCount, 0, 2),
     prices: scaleToUnit(priceCount, 1, 5),
   };
 }

@@ -25,7 +25,7 @@ export const SIGNAL_CATALOG = {
       'typeAndCountryCode',
       'stateTitle',
     ],
-    against: ['otherDocumentWords', 'prose', 'prices'],
+    against: ['otherDocumentWords', 'prose', 'sourceCode', 'prices'],
   },
   card: {
     evidence: {
@@ -34,9 +34,10 @@ export const SIGNAL_CATALOG = {
         'numberChecksum',
         'numberIssuer',
         'numberAlone',
+        'numberWithBrand',
       ],
       cardSecurityCode: ['securityCode'],
-      cardDetails: ['expiryDate', 'cardBackWords'],
+      cardDetails: ['expiryDate', 'expiryWithBrand', 'cardBackWords'],
     },
     support: [
       'numberProminence',
@@ -75,6 +76,12 @@ export const SIGNAL_CATALOG = {
       pinCode: ['pinValue'],
     },
     support: [],
-    against: ['faintPasswordValue', 'signInWords', 'prices', 'denseText'],
+    against: [
+      'faintPasswordValue',
+      'signInWords',
+      'sourceCode',
+      'prices',
+      'denseText',
+    ],
   },
 };

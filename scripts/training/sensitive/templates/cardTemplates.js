@@ -1,94 +1,23 @@
-import cardValidator from 'card-validator';
-import {range} from 'es-toolkit';
 import {
   createDocument,
-  drawBarcode,
   drawCurves,
   drawPage,
   drawRectangle,
   drawText,
-  formatTwoDigits,
   MONO_FONTS,
-  pickColor,
   pickName,
   TEXT_FONTS,
 } from './drawing';
-
-const NETWORKS = [
-  {brand: 'VISA', pattern: '4### #### #### ####'},
-  {brand: 'VISA', pattern: '4### #### #### ####'},
-  {brand: 'mastercard', pattern: '53## #### #### ####'},
-  {brand: 'MasterCard', pattern: '51## #### #### ####'},
-  {brand: 'AMERICAN EXPRESS', pattern: '37## ###### #####'},
-  {brand: 'DISCOVER', pattern: '6011 #### #### ####'},
-  {brand: 'UnionPay 银联', pattern: '6225 #### #### #### ###'},
-];
-const ISSUERS = [
-  'Sample Bank',
-  'BANCO EJEMPLO',
-  'Musterbank',
-  '示例银行',
-  'Specimen',
-  'Example Credit Union',
-  'demo',
-  'Sample Air Rewards',
-];
-const PRODUCTS = [
-  'Debit',
-  'Credit',
-  'Platinum',
-  'Gold',
-  'Business',
-  'world',
-  '',
-  '',
-];
-const EXPIRY_LABELS = [
-  'VALID THRU',
-  'GOOD THRU',
-  'EXPIRES END',
-  'EXP',
-  'VENCE',
-  'GÜLTIG BIS',
-  'EXPIRE FIN',
-  '',
-];
-const CARD_SIZE = {width: 860, height: 540, radius: 32};
-
-function createCard(random) {
-  const {brand, pattern} = random.pickItem(NETWORKS);
-  const stem = random.fillPattern(pattern).slice(0, -1);
-  const validNumber = range(10)
-    .map(digit => stem + digit)
-    .find(
-      number =>
-        cardValidator.number(number, {luhnValidateUnionPay: true}).isValid,
-    );
-  // Specimens have arbitrary numbers.
-  const arbitraryNumber = random.fillPattern(
-    random.pickItem([pattern, '#### #### #### ####']),
-  );
-  return {
-    brand,
-    number: random.flipCoin(0.6) ? validNumber : arbitraryNumber,
-    expiry: `${formatTwoDigits(random.getInteger(1, 12))}/${random.getInteger(15, 33)}`,
-    securityCode: random.fillPattern('###'),
-  };
-}
-
-function pickCardStyle(random) {
-  const isDark = random.flipCoin(0.75);
-  return {
-    background: isDark
-      ? pickColor(random, 8, 48, 90)
-      : pickColor(random, 65, 97),
-    style: {
-      size: 30,
-      font: random.pickItem(TEXT_FONTS),
-      fill: isDark ? pickColor(random, 80, 100, 20) : '#222',
-    },
-  };
-}
+import {
+  ISSUERS,
+  PRODUCTS,
+  EXPIRY_LABELS,
+  CARD_SIZE,
+  createCard,
+  pickCardStyle,
+  createMaskedCard,
+} from './cardData';
+import {drawLoyaltyCard} from './loyaltyCard';
 
 function drawEmbossedText(text, x, y, style) {
   return [
@@ -249,72 +178,6 @@ function drawCardDetails(random, card) {
     [labels[1], card.expiry],
     card.securityCode !== null && [labels[2], card.securityCode],
     random.flipCoin() && pickName(random),
-  ]);
-}
-
-function createMaskedCard(random) {
-  const card = createCard(random);
-  const mask = random.pickItem([
-    '**** **** ****',
-    '•••• •••• ••••',
-    'XXXX XXXX XXXX',
-    '••••',
-  ]);
-  return {
-    ...card,
-    number: `${mask} ${random.fillPattern('####')}`,
-    securityCode: null,
-  };
-}
-
-function drawLoyaltyCard(random) {
-  const {background, style} = pickCardStyle(random);
-  const title = random.pickItem([
-    'Rewards Club',
-    'Loyalty card',
-    'Library card',
-    'Kundenkarte',
-    'Carte de fidélité',
-    '会员卡',
-    'Frequent Flyer',
-    'Gym membership',
-    'Gift card',
-    'Transit pass',
-  ]);
-  const number = random.fillPattern(
-    random.pickItem([
-      '#### #### #### ####',
-      '9### #### #### ####',
-      '### ### ###',
-      '#############',
-      '#### #### ####',
-      '###### #### #### ##',
-    ]),
-  );
-  return createDocument({...CARD_SIZE, fill: background}, [
-    drawText(
-      random.pickItem(['Sample Market', 'EXAMPLE STORES', 'Demo Coffee']),
-      50,
-      90,
-      {...style, size: 52, isBold: true},
-    ),
-    drawText(title, 50, 160, {...style, size: 40}),
-    random.flipCoin(0.6) && [
-      drawRectangle(120, 220, 620, 140, {fill: '#fff'}),
-      drawBarcode(random, 140, 235, 580, 110),
-    ],
-    drawText(number, 120, 410, {...style, size: random.getInteger(30, 50)}),
-    drawText(
-      random.pickItem([
-        'Collect points on every visit',
-        'Member',
-        pickName(random),
-        '',
-      ]),
-      50,
-      490,
-      style,
-    ),
   ]);
 }
 

@@ -70,7 +70,7 @@ function findDigitRuns(segments) {
 /** Finds numbers printed as a column of digit groups, as on upright cards. */
 function findStackedRuns(page) {
   const blocks = page.segments.filter(segment =>
-    /^\d{4}(?: ?\d{4})?$/.test(segment.text),
+    /^\d{3,6}$|^\d{4} ?\d{4}$/.test(segment.text),
   );
   if (blocks.length > 6) {
     return [];
@@ -82,8 +82,8 @@ function findStackedRuns(page) {
         block.y - first.y < 6 * first.height &&
         Math.abs(block.left - first.left) < first.height,
     );
-    const groups = column.flatMap(block => block.text.match(/\d{4}/g));
-    return groups.length === 4
+    const groups = column.flatMap(block => block.text.split(' '));
+    return groups.length > 1 && rateLayout(groups) >= 0.9
       ? [{groups, segments: column, isAlone: true}]
       : [];
   });

@@ -22,7 +22,7 @@ const EXPIRY_PATTERN =
   /(?:^|[^\d/])(?:[0o]?[\do]|1[0-2]) ?\/ ?(?:20)?[\do]{2}(?![\d/])/;
 const MASKED_NUMBER_PATTERN =
   /(?:[*•●·#]{2,}|x{4,}|\.{4,})[ -]*\d{4}\b|ending (?:in|with) ?\d{4}/;
-const HOLDER_NAME_PATTERN = /^[A-Z][A-Z.]*(?: [A-Z.]+){1,3}$|^[A-Z]{9,22}$/;
+const HOLDER_NAME_PATTERN = /^[A-Z][A-Z.]*(?: [A-Z.]+){1,3}$|^[A-Z]{6,22}$/;
 
 function isBelow(segment, anchor, maxLineCount) {
   return (
@@ -70,17 +70,21 @@ export function measureCardSignals(page) {
   const hasCodeAfterLastGroup = page.rowTexts.some(text =>
     /(?:^| )\d{4} \d{3}$/.test(text),
   );
+  const cardBrand = Number(CARD_BRAND_PATTERN.test(page.foldedText));
+  const expiryDate = Number(
+    page.segments.some(segment => EXPIRY_PATTERN.test(segment.folded)),
+  );
   const cardBackWords = scaleToUnit(countBackPhrases(page.letters), 0, 2);
   const hasBareCode =
     cardBackWords > 0 &&
     page.segments.some(segment => /^(?:\d{4} ?)?\d{3}$/.test(segment.text));
   return {
     ...measureNumber(page, numbers[0]),
-    expiryDate: Number(
-      page.segments.some(segment => EXPIRY_PATTERN.test(segment.folded)),
-    ),
+    numberWithBrand: cardBrand * (numbers[0]?.layoutScore ?? 0),
+    expiryDate,
+    expiryWithBrand: cardBrand * expiryDate,
     expiryLabel: Number(countExpiryPhrases(page.labelLetters) > 0),
-    cardBrand: Number(CARD_BRAND_PATTERN.test(page.foldedText)),
+    cardBrand,
     cardWords: scaleToUnit(countCardPhrases(page.labelLetters), 0, 2),
     cardBackWords,
     securityCode: Number(

@@ -1,55 +1,13 @@
-import {foldText} from '../../ocr/tokenizeText';
-import {splitPhrases} from '../matchPhrases';
-import {
-  ACTION_PATTERN,
-  CONNECTOR_PATTERN,
-  INTERFACE_WORDS,
-  PASSWORD_LABEL_PATTERN,
-} from '../vocabulary/passwordPhrases';
+import {ACTION_PATTERN, CONNECTOR_PATTERN} from '../vocabulary/passwordPhrases';
+import {classifyValue} from './classifyValue';
 
-const interfaceWords = new Set(splitPhrases(foldText(INTERFACE_WORDS)));
-
-// E-mail addresses, URLs, dates, times, MAC addresses, security modes and lengths such as "8-20".
-const NON_SECRET_PATTERN =
-  /@.+\.[a-z]{2,}$|^https?:|^www\.|\.(?:com|org|net)\b|^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}|^\d{1,2}:\d\d|^(?:\w\w[:-]){5}|^w(?:pa|ep)|^\d{1,2}-\d{1,3}(?!\d)|[()[\]{};]/;
-const MASK_PATTERN = /^(?:[*•●·.。_-]+|x+|o+|0+|e+)$/;
 const MAX_LABEL_COUNT = 12;
+const MAX_FAINT_CONTRAST_RATIO = 0.65;
+// Buttons and menu entries are capitalized words, and "password sharing" is a topic.
+const CAPTION_PATTERN = /^[A-Z][a-z]+(?: |$)|^[A-Z ]+$/;
+const TOPIC_PATTERN = /(?:ing|ed|ions?|ments?|ity|less)$/;
 
-/** Classifies `text` as a 'mixed', 'digits' or 'word' value, or returns null when it cannot be a secret. */
-function classifyValue(text) {
-  const value = text.replace(/^["'“]|["'”.,]$/g, '');
-  const folded = foldText(value);
-  if (
-    MASK_PATTERN.test(folded) ||
-    NON_SECRET_PATTERN.test(folded) ||
-    /[\u3400-\u9fff]|[:?]$/.test(folded)
-  ) {
-    return null;
-  }
-  if (/^\d[\d -]{2,}\d$/.test(folded)) {
-    return 'digits';
-  }
-  const isGroupedKey =
-    /^(?:[a-z\d]{4,5}[ -]){2,}[a-z\d]{2,5}$/.test(folded) && /\d/.test(folded);
-  const words = folded.split(' ');
-  // OCR often puts one space into a password, before a digit or a symbol.
-  const isSingleToken =
-    words.length === 1 ||
-    (words.length === 2 &&
-      /[\d!#$%&*@_]/.test(words[1]) &&
-      !interfaceWords.has(words[0]));
-  if (folded.length < 5 || !(isSingleToken || isGroupedKey)) {
-    return null;
-  }
-  if (/[a-z]/.test(folded) && /\d|[!#$%&*@_+=]./.test(folded)) {
-    return 'mixed';
-  }
-  const isInterfaceText =
-    interfaceWords.has(folded) ||
-    ACTION_PATTERN.test(folded) ||
-    PASSWORD_LABEL_PATTERN.test(folded);
-  return isInterfaceText ? null : 'word';
-}
+const isAlphabetic = kind => kind === 'word' || kind === 'phrase';
 
 function findRightNeighbor(page, label) {
   const row = page.rows[label.rowIndex];
@@ -68,44 +26,66 @@ function findLowerNeighbor(page, label) {
     );
 }
 
-function readLabeledValue(page, segment, match) {
-  const prefix = segment.folded.slice(0, match.index);
-  const suffix = segment.folded.slice(match.index + match[0].length);
-  const connector = CONNECTOR_PATTERN.exec(suffix)[0];
+/** Classifies the `text` that follows a label and its `connector` words in the same segment. */
+function classifyInlineValue(text, connector, hasColon) {
+  const kind = classifyValue(text);
+  if (kind && (hasColon || !isAlphabetic(kind))) {
+    return kind;
+  }
+  if (kind === 'word' && !TOPIC_PATTERN.test(text)) {
+    return kind;
+  }
+  // After a colon or "is", the rest of a sentence can follow the value.
+  const firstWordKind =
+    hasColon || connector !== '' ? classifyValue(text.split(' ')[0]) : null;
+  return isAlphabetic(firstWordKind) ? null : firstWordKind;
+}
+
+function readNeighborValue(page, label, hasColon) {
+  for (const neighbor of [
+    findRightNeighbor(page, label),
+    findLowerNeighbor(page, label),
+  ].filter(Boolean)) {
+    const kind = classifyValue(neighbor.text.replace(/^[:=] ?/, ''));
+    const isBesideColon = hasColon && neighbor.rowIndex === label.rowIndex;
+    if (
+      kind &&
+      (isBesideColon ||
+        !isAlphabetic(kind) ||
+        !CAPTION_PATTERN.test(neighbor.text))
+    ) {
+      return {
+        kind,
+        hasSeparator: hasColon,
+        isFaint: neighbor.contrast < MAX_FAINT_CONTRAST_RATIO * label.contrast,
+      };
+    }
+  }
+  return null;
+}
+
+function readLabeledValue(page, label, match) {
+  const prefix = label.folded.slice(0, match.index);
+  const suffix = label.folded.slice(match.index + match[0].length);
+  const [connector] = CONNECTOR_PATTERN.exec(suffix);
   const remainder = suffix.slice(connector.length);
-  const hasSeparator = /^\s*[:=]/.test(remainder);
-  if (ACTION_PATTERN.test(prefix) && !hasSeparator) {
+  const hasColon = /^\s*[:=]/.test(remainder);
+  if (!hasColon && (ACTION_PATTERN.test(prefix) || remainder.trim() === '?')) {
     return null;
   }
   const inlineText = remainder.replace(/^[\s:=-]+/, '');
   if (inlineText.length > 1) {
-    // After a separator or "is", the value may be followed by the rest of a sentence.
-    const firstWordKind =
-      hasSeparator || connector !== ''
-        ? classifyValue(inlineText.split(' ')[0])
-        : null;
-    const kind =
-      classifyValue(inlineText) ??
-      (firstWordKind === 'word' ? null : firstWordKind);
+    const kind = classifyInlineValue(inlineText, connector, hasColon);
     return (
-      kind && {
-        kind,
-        hasSeparator: hasSeparator || connector !== '',
-        isFaint: false,
-      }
+      kind && {kind, hasSeparator: hasColon || connector !== '', isFaint: false}
     );
   }
-  const neighbor = [
-    findRightNeighbor(page, segment),
-    findLowerNeighbor(page, segment),
-  ].find(candidate => candidate && classifyValue(candidate.text));
-  return (
-    neighbor && {
-      kind: classifyValue(neighbor.text),
-      hasSeparator,
-      isFaint: neighbor.contrast < 0.65 * segment.contrast,
-    }
-  );
+  // A sentence that happens to end in "password" labels nothing.
+  const endsSentence =
+    !hasColon &&
+    connector === '' &&
+    (prefix.split(' ').length > 4 || inlineText === '.');
+  return endsSentence ? null : readNeighborValue(page, label, hasColon);
 }
 
 /**

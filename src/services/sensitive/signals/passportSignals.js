@@ -19,8 +19,13 @@ const DOCUMENT_NUMBER_PATTERN =
   /^(?=(?:\D*\d){4})[A-Z0-9]{1,2} ?[A-Z0-9]{6,8}$/;
 const VALIDITY_YEARS = [5, 10];
 
+const ISO_DATE_PATTERN = /((?:19|20)\d\d)[.年-][01]?\d[.月-][0-3]?\d/g;
+
 function listYears(page) {
-  return [...page.foldedText.matchAll(DATE_PATTERN)]
+  return [
+    ...page.foldedText.matchAll(DATE_PATTERN),
+    ...page.foldedText.matchAll(ISO_DATE_PATTERN),
+  ]
     .slice(0, 12)
     .map(match => Number(match[1]) % 100);
 }

@@ -5,6 +5,7 @@ import {
   BACKUP_CODE_TITLES,
   PASSWORD_LABEL_PATTERN,
   PIN_LABEL_PATTERN,
+  POSTAL_ADDRESS_PATTERN,
   SIGN_IN_PHRASES,
   WIFI_PATTERN,
 } from '../vocabulary/passwordPhrases';
@@ -42,7 +43,9 @@ export function measurePasswordSignals(page) {
   const hasValue = values.length > 0;
   return {
     ...measureRecoveryPhrase(page),
-    strongPasswordValue: Number(values.some(value => value.kind !== 'word')),
+    strongPasswordValue: Number(
+      values.some(value => ['mixed', 'digits'].includes(value.kind)),
+    ),
     passwordValue: Number(hasValue),
     separatedPasswordValue: Number(values.some(value => value.hasSeparator)),
     faintPasswordValue: Number(
@@ -53,9 +56,10 @@ export function measurePasswordSignals(page) {
       hasValue && ACCOUNT_PATTERN.test(page.foldedText),
     ),
     pinValue: Number(
-      findLabeledValues(page, PIN_LABEL_PATTERN).some(
-        value => value.kind === 'digits',
-      ),
+      !POSTAL_ADDRESS_PATTERN.test(page.foldedText) &&
+        findLabeledValues(page, PIN_LABEL_PATTERN).some(
+          value => value.kind === 'digits',
+        ),
     ),
     backupCodeList:
       countBackupCodeTitles(page.letters) > 0 ? rateCodeList(page) : 0,

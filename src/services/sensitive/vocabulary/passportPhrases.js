@@ -1,7 +1,7 @@
 // Comma-separated phrases in en, es, pt, fr, de, it, nl, pl, tr, id, vi and zh.
 
 export const PASSPORT_TITLES = `passport, pasaporte, passaporte, passeport, reisepass, passaporto, paspoort, paszport,
-  pasaport, paspor, hộ chiếu, 护照, 護照, 旅券`;
+  pasaport, paspor, travel document, hộ chiếu, 护照, 護照, 旅券`;
 
 export const PASSPORT_FIELDS = {
   surname:

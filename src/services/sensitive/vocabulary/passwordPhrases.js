@@ -7,7 +7,7 @@ const PASSWORD_LABELS = [
   '(?:wi-?fi|wlan|wireless|network|security|wpa\\S{0,6}|wep|pre-?shared|encryption|secret|private|api|recovery) ?key',
   '\\bkey(?= ?:)',
   '(?:wi-?fi|wlan)[ -]?code',
-  'contrasena',
+  'contrase[a-z]{1,2}a',
   '\\bclave(?: de (?:red|acceso|seguridad))?',
   '\\bsenha',
   'palavra[ -]?passe',
@@ -47,10 +47,18 @@ export const INTERFACE_WORDS = `password, passwords, passcode, username, email, 
   next, back, reset, change, changed, update, updated, manager, settings, security, privacy, strength, strong, weak, medium,
   hidden, none, enabled, disabled, protected, protection, policy, recovery, generator, generate, incorrect, invalid, expired,
   options, advanced, account, accounts, notifications, general, autofill, checkup, google, facebook, apple, copy, share,
-  delete, edit, join, unlock, encryption, network, wifi, wi-fi, name, phone, address, language, about, help, logout,
+  delete, edit, join, unlock, encryption, network, wifi, wi-fi, name, phone, address, language, about, help, logout, version, step, page,
   entrar, iniciar, continuar, cancelar, acceder, connexion, continuer, annuler, valider, oublié, anmelden, weiter, abbrechen,
   vergessen, ändern, anzeigen, accedi, continua, annulla, dimenticata, inloggen, vergeten, annuleren, zaloguj, dalej, giriş,
   devam, unuttum, masuk, lanjut`;
+
+// A value that contains one of these is part of a sentence.
+export const FUNCTION_WORD_PATTERN =
+  /^(?:a|an|the|at|in|on|of|or|to|is|be|for|and|not|no|you|your|must|ask|see|here|de|la|el|le|tu|su|sua|der|die|ihr|votre)$/;
+
+// In India a PIN is a postal code.
+export const POSTAL_ADDRESS_PATTERN =
+  /\b(?:india|nagar|road|street|district|dist|pradesh|address|pincode)\b/;
 
 export const WIFI_PATTERN =
   /wi-?f[il1]|wlan|ssid|wireless|\bwpa|network name|hotspot|router|无线|网络名称/;
@@ -60,7 +68,7 @@ export const ACCOUNT_PATTERN =
 
 export const SIGN_IN_PHRASES = `forgot, sign in, log in, sign up, remember me, create account, olvidaste, iniciar sesión,
   esqueceu, oublié, se connecter, vergessen, anmelden, dimenticata, vergeten, inloggen, zaloguj, unuttum, lupa kata,
-  quên mật khẩu, 忘记密码, 登录, at least, characters, enter your, placeholder`;
+  quên mật khẩu, 忘记密码, 登录, at least, characters, enter your`;
 
 export const RECOVERY_TITLES = `recovery phrase, seed, secret phrase, backup phrase, mnemonic, recovery words, wallet,
   write down, these words, frase de recuperación, frase semilla, frase de recuperação, phrase de récupération,
