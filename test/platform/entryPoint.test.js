@@ -1,5 +1,8 @@
 import {mockNativeSide} from './support/startPhone';
 
+// With a cold cache, the first test transforms the whole app and every library.
+jest.setTimeout(600000);
+
 const SYSTEMS = ['android', 'ios'];
 
 function loadEntryPoint(os) {
