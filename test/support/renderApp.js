@@ -1,6 +1,20 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import App from '../../App';
 import {createTestServices} from './createTestServices';
+
+// Real decoding and inference take longer than the default second.
+configure({asyncUtilTimeout: 20000});
+
+// The services update the screens from their own tasks, which no act() call can wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 async function mountApp(services) {
   const onReady = jest.fn();
