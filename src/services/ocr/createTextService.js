@@ -20,7 +20,7 @@ export function createLines(rows) {
   });
 }
 
-export function createTextService({platform, database, packs}) {
+export function createTextService({platform, database, events, packs}) {
   const repository = createTextRepository(database);
   const modelMutex = new Mutex();
   let loaded = null;
@@ -57,6 +57,13 @@ export function createTextService({platform, database, packs}) {
     return loaded.models;
   }
 
+  // The sessions keep their working memory, and a search does not need them.
+  function handleIndexingStatus({phase}) {
+    if (phase !== 'indexing') {
+      runExclusive(unloadModels);
+    }
+  }
+
   /** Returns the rows of text in a photo without storing them. */
   function recognizeItem(item) {
     return runExclusive(async () =>
@@ -87,6 +94,12 @@ export function createTextService({platform, database, packs}) {
     searchText,
     getText: repository.getText,
     clearIndex: repository.deleteAll,
-    stop: () => runExclusive(unloadModels),
+
+    start: () => events.on('indexingStatusChanged', handleIndexingStatus),
+
+    stop() {
+      events.off('indexingStatusChanged', handleIndexingStatus);
+      return runExclusive(unloadModels);
+    },
   };
 }

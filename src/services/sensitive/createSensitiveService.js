@@ -1,8 +1,22 @@
+import {delay, maxBy} from 'es-toolkit';
 import {createFlagRepository} from '../../database/flagRepository';
 import {createTextRepository} from '../../database/textRepository';
 import classifier from './classifier.generated.json';
 import {classifySignals} from './classifySignals';
 import {measureSignals} from './measureSignals';
+import {splitRows} from './splitRows';
+
+async function findStrongestFlag(rows) {
+  const flags = [];
+  for (const windowRows of splitRows(rows)) {
+    if (flags.length > 0) {
+      // Ends the task, so that a long screenshot does not block the interface.
+      await delay(0);
+    }
+    flags.push(classifySignals(measureSignals(windowRows), classifier));
+  }
+  return maxBy(flags.filter(Boolean), flag => flag.confidence) ?? null;
+}
 
 export function createSensitiveService({database, events}) {
   const flags = createFlagRepository(database);
@@ -14,7 +28,7 @@ export function createSensitiveService({database, events}) {
       return;
     }
     const previousFlag = await flags.getFlag(mediaId);
-    const flag = classifySignals(measureSignals(rows), classifier);
+    const flag = await findStrongestFlag(rows);
     await flags.saveResult(mediaId, flag);
     if (flag || previousFlag) {
       events.emit('sensitiveChanged');

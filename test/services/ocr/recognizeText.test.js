@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {range} from 'es-toolkit';
 import sharp from 'sharp';
 import {createTestServices} from '../../support/createTestServices';
@@ -94,4 +95,20 @@ test('rejects a corrupt file with DECODE_FAILED', async () => {
   await expect(services.text.indexItem(item)).rejects.toMatchObject({
     code: 'DECODE_FAILED',
   });
+});
+
+test('releases its sessions when indexing ends', async () => {
+  const {services, platform, item} = await createIndexableItem({
+    data: await createPhoto(PHOTOS.mountain),
+  });
+  const createSession = jest.spyOn(platform.inference, 'createSession');
+  services.text.start();
+  await services.text.indexItem(item);
+  const release = jest.spyOn(
+    await createSession.mock.results[0].value,
+    'release',
+  );
+  services.events.emit('indexingStatusChanged', {phase: 'done'});
+  await setImmediate();
+  expect(release).toHaveBeenCalledTimes(1);
 });

@@ -99,3 +99,14 @@ test('drops the flag of a removed photo', async () => {
   await services.library.removeItems(['wifi']);
   expect(await services.sensitive.listFlags()).toEqual([]);
 });
+
+test('flags a password at the end of a long screenshot', async () => {
+  const lines = [
+    ...Array(200).fill('An ordinary line of a long conversation'),
+    ...WIFI_CARD,
+  ];
+  const {services, items} = await createAppWithTexts({chat: lines});
+  expect(await services.sensitive.getFlag(items.chat.mediaId)).toMatchObject({
+    type: 'password',
+  });
+});
