@@ -5,7 +5,7 @@ const REQUESTED_IDS = '(SELECT value FROM json_each(?))';
 const MONTH_PATTERN = /^\d{4}-\d{2}$/;
 
 /** A deck is a category or a local calendar month such as '2026-05'. */
-export const isMonthDeck = deckId => MONTH_PATTERN.test(deckId);
+const isMonthDeck = deckId => MONTH_PATTERN.test(deckId);
 
 function buildMonthSource(month) {
   const toTime = offset =>
@@ -13,20 +13,29 @@ function buildMonthSource(month) {
   return `mediaItems AS item WHERE item.isDeletable AND item.takenAt >= ${toTime('+0')} AND item.takenAt < ${toTime('+1')}`;
 }
 
-function buildKeptUpdate(assetIds, isKept) {
-  return {
-    sql: isKept
-      ? 'INSERT OR IGNORE INTO keptItems SELECT value FROM json_each(?)'
-      : `DELETE FROM keptItems WHERE assetId IN ${REQUESTED_IDS}`,
-    params: [JSON.stringify(assetIds)],
-  };
+const DELETE_ORPHANED_SWIPES = {
+  sql: "DELETE FROM swipes WHERE decision = 'keep' AND assetId NOT IN (SELECT assetId FROM keptItems)",
+};
+
+// The swipes of every deck follow keptItems, so a kept item is never marked for the Trash.
+function buildKeptUpdates(assetIds, isKept) {
+  const statements = isKept
+    ? [
+        'INSERT OR IGNORE INTO keptItems SELECT value FROM json_each(?)',
+        `UPDATE swipes SET decision = 'keep' WHERE assetId IN ${REQUESTED_IDS}`,
+      ]
+    : [
+        `DELETE FROM keptItems WHERE assetId IN ${REQUESTED_IDS}`,
+        `DELETE FROM swipes WHERE decision = 'keep' AND assetId IN ${REQUESTED_IDS}`,
+      ];
+  return statements.map(sql => ({sql, params: [JSON.stringify(assetIds)]}));
 }
 
 /** Stores the items that the user kept, and the swipes of unfinished reviews. */
 export function createDecisionRepository(database) {
   return {
     setKept: (assetIds, isKept) =>
-      database.executeBatch([buildKeptUpdate(assetIds, isKept)]),
+      database.executeBatch(buildKeptUpdates(assetIds, isKept)),
 
     async countKeptItems() {
       const {rows} = await database.execute(
@@ -38,7 +47,7 @@ export function createDecisionRepository(database) {
     clearKeptItems: () =>
       database.executeBatch([
         {sql: 'DELETE FROM keptItems'},
-        {sql: "DELETE FROM swipes WHERE decision = 'keep'"},
+        DELETE_ORPHANED_SWIPES,
       ]),
 
     /** Removes the swipes of `assetIds` from every deck. */
@@ -49,10 +58,10 @@ export function createDecisionRepository(database) {
       );
     },
 
-    /** Lists a deck's swipes, oldest first. An item that was kept elsewhere since counts as kept. */
+    /** Lists a deck's swipes, oldest first. */
     async listSwipes(deckId) {
       const {rows} = await database.execute(
-        `SELECT assetId, ${LOCAL_BYTES} AS bytes, iif(${IS_KEPT}, 'keep', decision) AS decision
+        `SELECT assetId, ${LOCAL_BYTES} AS bytes, decision
          FROM swipes CROSS JOIN mediaItems AS item USING (assetId)
          WHERE deckId = ? ORDER BY swipeId`,
         [deckId],
@@ -79,7 +88,7 @@ export function createDecisionRepository(database) {
             ON CONFLICT (assetId, deckId) DO UPDATE SET decision = excluded.decision`,
           params: [deckId, assetId, decision],
         },
-        buildKeptUpdate([assetId], decision === 'keep'),
+        ...buildKeptUpdates([assetId], decision === 'keep'),
       ]),
 
     revertSwipe: (deckId, assetId) =>
@@ -88,12 +97,12 @@ export function createDecisionRepository(database) {
           sql: 'DELETE FROM swipes WHERE deckId = ? AND assetId = ?',
           params: [deckId, assetId],
         },
-        buildKeptUpdate([assetId], false),
+        ...buildKeptUpdates([assetId], false),
       ]),
 
     async removeKeepSwipes(deckId) {
       await database.execute(
-        'DELETE FROM swipes WHERE deckId = ? AND assetId IN (SELECT assetId FROM keptItems)',
+        "DELETE FROM swipes WHERE deckId = ? AND decision = 'keep'",
         [deckId],
       );
     },
@@ -107,6 +116,7 @@ export function createDecisionRepository(database) {
         {
           sql: `DELETE FROM keptItems WHERE assetId IN (SELECT assetId FROM ${buildMonthSource(month)})`,
         },
+        DELETE_ORPHANED_SWIPES,
       ]);
     },
 
