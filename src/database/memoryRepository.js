@@ -8,10 +8,10 @@ export function createMemoryRepository(database) {
      */
     async listCandidates(ranges, limit) {
       const {rows} = await database.execute(
-        `SELECT item.*, ocrTexts.isScored
+        `SELECT item.*, indexStates.indexedState = 'indexed' AS isScored
          FROM json_each(?) AS timeRange
          CROSS JOIN mediaItems item ON item.takenAt >= timeRange.value ->> 0 AND item.takenAt < timeRange.value ->> 1
-         LEFT JOIN ocrTexts USING (mediaId)
+         LEFT JOIN indexStates ON indexStates.mediaId = item.mediaId AND indexStates.stage = 'text'
          WHERE item.type = 'photo' AND item.isScreenshot = 0 AND item.sharpness IS NOT NULL
            AND item.mediaId NOT IN (SELECT mediaId FROM sensitiveFlags)
          ORDER BY item.isFavorite DESC,
