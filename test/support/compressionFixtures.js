@@ -1,12 +1,6 @@
 import {writeFile} from 'node:fs/promises';
-import {once} from 'es-toolkit';
 import {createError, ErrorCode} from '../../src/utils/errors';
-import {createCameraJpeg} from './createCameraJpeg';
 import {createMp4, DEFAULT_MOVIE} from './createMp4';
-
-const createLargeJpeg = once(() =>
-  createCameraJpeg({width: 2000, height: 1500}),
-);
 
 /** A 12 MB video asset. `movie` changes the file and the other options change the asset. */
 export function createVideoAsset({movie, ...fields} = {}) {
@@ -20,14 +14,6 @@ export function createVideoAsset({movie, ...fields} = {}) {
     height,
     durationMs,
     takenAt: createdAt,
-    ...fields,
-  };
-}
-
-export async function createPhotoAsset(fields) {
-  return {
-    data: await createLargeJpeg(),
-    takenAt: DEFAULT_MOVIE.createdAt,
     ...fields,
   };
 }

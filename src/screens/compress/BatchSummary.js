@@ -8,13 +8,15 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import ProgressBar from '../../components/ProgressBar';
+import {useJobProgress} from '../../hooks/compress/useCompressionQueries';
 import {useServices} from '../../hooks/useServices';
 import {spacing} from '../../styles/theme';
 import SavingCard from './SavingCard';
 
-function ProgressCard({batch}) {
+function ProgressCard({kind, batch}) {
   const {t} = useTranslation();
   const {os} = useServices().platform;
+  const jobProgress = useJobProgress(kind);
   const isRunning = batch.phase === 'running';
   const finishedCount = batch.jobCount - batch.unfinishedCount;
   const progressText = t('compress.progress', {
@@ -37,7 +39,7 @@ function ProgressCard({batch}) {
         />
       </View>
       <ProgressBar
-        fraction={finishedCount / batch.jobCount}
+        fraction={(finishedCount + jobProgress) / batch.jobCount}
         label={progressText}
       />
       <AppText variant="footnote" color="textSecondary">
@@ -69,10 +71,10 @@ function getResultHintKey({phase, replacedCount}) {
   return replacedCount > 0 ? 'compress.replacedHint' : 'compress.keptHint';
 }
 
-export default function BatchSummary({batch}) {
+export default function BatchSummary({kind, batch}) {
   const {t} = useTranslation();
   if (batch.unfinishedCount > 0) {
-    return <ProgressCard batch={batch} />;
+    return <ProgressCard kind={kind} batch={batch} />;
   }
   if (batch.doneCount === 0) {
     return <NoResultCard />;

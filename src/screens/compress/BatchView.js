@@ -58,7 +58,7 @@ function BatchButtons({batch, actions}) {
   }
 }
 
-export default function BatchView({batch, actions}) {
+export default function BatchView({kind, batch, actions}) {
   const isRunning = batch.phase === 'running';
   return (
     <>
@@ -71,7 +71,7 @@ export default function BatchView({batch, actions}) {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <BatchSummary batch={batch} />
+            <BatchSummary kind={kind} batch={batch} />
           </View>
         }
         contentContainerStyle={styles.content}

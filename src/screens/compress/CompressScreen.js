@@ -19,7 +19,7 @@ export default function CompressScreen({route}) {
 
   function renderContent({batch, candidates, isSupported}) {
     if (batch.phase !== 'idle') {
-      return <BatchView batch={batch} actions={actions} />;
+      return <BatchView kind={kind} batch={batch} actions={actions} />;
     }
     if (!isSupported) {
       return (

@@ -33,12 +33,13 @@ export function createJobQueue(
     } catch (error) {
       return error;
     } finally {
+      // No event: the next job starts from 0, and this job's row keeps its value until it is reloaded.
+      progress = 0;
       await files.remove(workDirectory);
     }
   }
 
   async function processJob(job, controller) {
-    setProgress(0);
     await jobRepository.updateJob(job.jobId, {
       status: 'running',
       attemptCount: job.attemptCount + 1,

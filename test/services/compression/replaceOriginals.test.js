@@ -1,10 +1,14 @@
 import {
   compressCandidates,
-  createPhotoAsset,
   createVideoAsset,
   mockTranscoder,
 } from '../../support/compressionFixtures';
 import {createTestServices} from '../../support/createTestServices';
+import {createPhoto, PHOTOS} from '../../support/images';
+
+async function createPhotoAsset() {
+  return {data: await createPhoto(PHOTOS.forest, {width: 1600, quality: 100})};
+}
 
 async function compressTwoVideos(options) {
   const app = await createTestServices({
