@@ -8,7 +8,7 @@ import {downloadFile} from './downloadFile';
 
 const MAX_OFFSET = 2 ** 31 - 1;
 
-async function useFile(path, operation) {
+async function runWithFile(path, operation) {
   const file = await fs.open(path);
   try {
     return await operation(file);
@@ -26,7 +26,7 @@ export async function readBytes(path, {offset = 0, length = Infinity} = {}) {
   const data = new Uint8Array(
     Math.max(0, Math.min(length, (await getSize(path)) - offset)),
   );
-  await useFile(path, file => file.read(data, 0, data.length, offset));
+  await runWithFile(path, file => file.read(data, 0, data.length, offset));
   return data;
 }
 
@@ -68,7 +68,7 @@ export function createFiles(device, {exitSignal}) {
     writeText: (path, text) => writeData(path, text, 'w'),
     writeBytes: (path, data) => writeData(path, data, 'w'),
     appendBytes: (path, data) => writeData(path, data, 'a'),
-    syncToDisk: path => useFile(path, file => file.sync()),
+    syncToDisk: path => runWithFile(path, file => file.sync()),
     download: request =>
       downloadFile(device, {...request, allocateBytes, exitSignal}),
 

@@ -7,6 +7,14 @@ import {computeSha256} from '../packs/writePack';
 
 const CACHE_DIRECTORY = path.resolve(__dirname, '../../build/indexedState');
 
+// The copy is staged so that a concurrent run does not read half of it.
+function replaceCache(cacheDirectory, stateDirectory) {
+  const stagingDirectory = `${cacheDirectory}.staging-${process.pid}`;
+  fs.cpSync(stateDirectory, stagingDirectory, {recursive: true});
+  fs.rmSync(cacheDirectory, {recursive: true, force: true});
+  fs.renameSync(stagingDirectory, cacheDirectory);
+}
+
 /** Scans and indexes the gallery into `stateDirectory`, starting from the result of an earlier run when there is one. */
 async function writeIndexedState(
   stateDirectory,
@@ -35,8 +43,7 @@ async function writeIndexedState(
   await app.services.stop();
   await app.close();
   if (hasIndexChanged) {
-    fs.rmSync(cacheDirectory, {recursive: true, force: true});
-    fs.cpSync(stateDirectory, cacheDirectory, {recursive: true});
+    replaceCache(cacheDirectory, stateDirectory);
   }
 }
 
