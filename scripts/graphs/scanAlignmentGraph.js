@@ -1,5 +1,11 @@
 import {GraphBuilder} from '../onnx/GraphBuilder';
-import {addHighPass, addImageInput, addLuma, addSquare} from './imageNodes';
+import {
+  addCrop,
+  addHighPass,
+  addImageInput,
+  addLuma,
+  addSquare,
+} from './imageNodes';
 
 const MAX_SHIFT = 6;
 const EPSILON = 1;
@@ -14,12 +20,12 @@ export default function buildScanAlignmentGraph() {
   const [first, second] = ['first', 'second'].map(name =>
     addHighPass(graph, addLuma(graph, addImageInput(graph, name)), 13),
   );
-  const bounds = [
-    [MAX_SHIFT, MAX_SHIFT],
-    [-MAX_SHIFT, -MAX_SHIFT],
-    [2, 3],
-  ].map(values => graph.addInt64Constant(values));
-  const template = graph.addNode('Slice', [second, ...bounds]);
+  const template = addCrop(graph, second, {
+    top: MAX_SHIFT,
+    left: MAX_SHIFT,
+    bottom: MAX_SHIFT,
+    right: MAX_SHIFT,
+  });
   const window = graph.addNode('Expand', [
     1,
     graph.addNode('Shape', [template]),

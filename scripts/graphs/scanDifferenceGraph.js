@@ -1,6 +1,7 @@
 import {GraphBuilder} from '../onnx/GraphBuilder';
 import {
   addChroma,
+  addCrop,
   addHighPass,
   addImageInput,
   addLuma,
@@ -10,22 +11,27 @@ import {
   addVariance,
 } from './imageNodes';
 
-const BINOMIAL_WEIGHTS = [1, 4, 6, 4, 1].map(weight => weight / 16);
+const SMOOTHING_PASS_COUNT = 4;
 // Resampling moves an edge by a fraction of a pixel, which changes each pixel
 // by up to this fraction of the luma range around it.
 const EDGE_TOLERANCE = 0.3;
 const EPSILON = 0.001;
 
-// Removes compression ringing, and the borders, where resamplers disagree.
+/** A binomial filter, which removes compression ringing, and the borders, where resamplers disagree. */
 function addSmoothing(graph, luma) {
-  const horizontal = graph.addNode('Conv', [
-    luma,
-    graph.addConstant(BINOMIAL_WEIGHTS, [1, 1, 1, 5]),
-  ]);
-  return graph.addNode('Conv', [
-    horizontal,
-    graph.addConstant(BINOMIAL_WEIGHTS, [1, 1, 5, 1]),
-  ]);
+  const addNeighborSum = (planes, edges) =>
+    graph.addNode(
+      'Add',
+      edges.map(edge => addCrop(graph, planes, {[edge]: 1})),
+    );
+  let sum = luma;
+  for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+    sum = addNeighborSum(addNeighborSum(sum, ['left', 'right']), [
+      'top',
+      'bottom',
+    ]);
+  }
+  return graph.addNode('Mul', [sum, 4 ** -SMOOTHING_PASS_COUNT]);
 }
 
 function addLocalRange(graph, luma) {
@@ -61,9 +67,13 @@ function addLumaDifference(graph, lumas) {
 }
 
 function addChromaDifference(graph, images) {
-  const chroma = addChroma(
+  const chroma = addTileMeans(
     graph,
-    addTileMeans(graph, graph.addNode('Sub', images), 12),
+    graph.addNode(
+      'Sub',
+      images.map(image => addChroma(graph, image, 2)),
+    ),
+    6,
   );
   return graph.addNode('ReduceMax', [graph.addNode('Abs', [chroma])], {
     keepdims: 0,

@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 import {GraphBuilder} from '../onnx/GraphBuilder';
 import {
   addChroma,
+  addCrop,
   addImageInput,
   addLuma,
   addMean,
@@ -16,15 +17,45 @@ const THUMBNAIL_SIDE = 64;
 const FREQUENCY_COUNT = 16;
 const SAMPLE_SIDE = 24;
 
-// The second derivatives in four directions (the first two sum to the
-// Laplacian), and Immerkær's kernel, which responds to noise but not to edges.
-const KERNELS = [
-  [0, 0, 0, 1, -2, 1, 0, 0, 0],
-  [0, 1, 0, 0, -2, 0, 0, 1, 0],
-  [1, 0, 0, 0, -2, 0, 0, 0, 1],
-  [0, 0, 1, 0, -2, 0, 1, 0, 0],
-  [1, -2, 1, -2, 4, -2, 1, -2, 1].map(weight => weight / 6),
-];
+/** Returns the pixels at an offset of -1, 0 or 1 from each pixel that is not on the border. */
+function addNeighbors(graph, planes, offsetX, offsetY) {
+  return addCrop(graph, planes, {
+    top: 1 + offsetY,
+    bottom: 1 - offsetY,
+    left: 1 + offsetX,
+    right: 1 - offsetX,
+  });
+}
+
+/**
+ * Returns the second derivatives in four directions (the first two sum to the
+ * Laplacian), then Immerkær's operator, which responds to noise but not to edges.
+ */
+function addResponses(graph, luma, interior) {
+  const doubled = graph.addNode('Add', [interior, interior]);
+  const derivatives = [
+    [1, 0],
+    [0, 1],
+    [1, 1],
+    [1, -1],
+  ].map(([offsetX, offsetY]) => {
+    const neighbors = [1, -1].map(sign =>
+      addNeighbors(graph, luma, sign * offsetX, sign * offsetY),
+    );
+    return graph.addNode('Sub', [graph.addNode('Add', neighbors), doubled]);
+  });
+  const laplacian = graph.addNode('Add', derivatives.slice(0, 2));
+  const diagonalSum = graph.addNode('Add', derivatives.slice(2));
+  const noise = graph.addNode('Sub', [
+    diagonalSum,
+    graph.addNode('Add', [laplacian, laplacian]),
+  ]);
+  return [...derivatives, graph.addNode('Mul', [noise, 1 / 6])];
+}
+
+function addTileEnergies(graph, planes) {
+  return addTileMeans(graph, addSquare(graph, planes), TILE_SIDE);
+}
 
 function addResize(graph, image, side, mode) {
   return graph.addNode(
@@ -34,17 +65,10 @@ function addResize(graph, image, side, mode) {
   );
 }
 
-function addTileVariances(graph, luma) {
-  // Cropped by one pixel, as the convolution's output is.
-  const bounds = [
-    [1, 1],
-    [-1, -1],
-    [2, 3],
-  ].map(values => graph.addInt64Constant(values));
-  const interior = graph.addNode('Slice', [luma, ...bounds]);
+function addTileVariances(graph, planes) {
   return graph.addNode('Sub', [
-    addTileMeans(graph, addSquare(graph, interior), TILE_SIDE),
-    addSquare(graph, addTileMeans(graph, interior, TILE_SIDE)),
+    addTileEnergies(graph, planes),
+    addSquare(graph, addTileMeans(graph, planes, TILE_SIDE)),
   ]);
 }
 
@@ -66,29 +90,31 @@ export default function buildScanMeasureGraph() {
   const graph = new GraphBuilder();
   const image = addImageInput(graph, 'pixels');
   const luma = addLuma(graph, image);
-  const responses = graph.addNode('Conv', [
-    luma,
-    graph.addConstant(KERNELS.flat(), [KERNELS.length, 1, 3, 3]),
-  ]);
+  const interior = addNeighbors(graph, luma, 0, 0);
+  const responses = addResponses(graph, luma, interior);
   // Resize does not antialias, so it shrinks by at most 2 and pooling does the rest.
   const thumbnail = addTileMeans(
     graph,
     addResize(graph, luma, 4 * THUMBNAIL_SIDE, 'linear'),
     4,
   );
-  const chroma = addChroma(graph, addTileMeans(graph, image, 16));
+  const chroma = addTileMeans(graph, addChroma(graph, image, 4), 4);
 
   graph.addOutput(
     'tileEnergies',
     'FLOAT',
-    [1, KERNELS.length, 'rows', 'columns'],
-    addTileMeans(graph, addSquare(graph, responses), TILE_SIDE),
+    [1, responses.length, 'rows', 'columns'],
+    graph.addNode(
+      'Concat',
+      responses.map(response => addTileEnergies(graph, response)),
+      {axis: 1},
+    ),
   );
   graph.addOutput(
     'tileVariances',
     'FLOAT',
     [1, 1, 'rows', 'columns'],
-    addTileVariances(graph, luma),
+    addTileVariances(graph, interior),
   );
   graph.addOutput(
     'spectrum',
