@@ -14,7 +14,9 @@ export function useVaultEntry() {
   const refreshing = useMutation({
     mutationFn: vault.refreshStatus,
     onSuccess({phase}, {shouldPrompt}) {
-      if (shouldPrompt && phase === 'locked' && navigation.isFocused()) {
+      // A keystore error can be transient, so the key is tried again before the code is asked for.
+      const canUnlock = phase === 'locked' || phase === 'needsRecovery';
+      if (shouldPrompt && canUnlock && navigation.isFocused()) {
         unlocking.mutate();
       }
     },

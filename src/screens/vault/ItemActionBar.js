@@ -24,7 +24,7 @@ export default function ItemActionBar({items, onRequest, style}) {
         isCompact
         icon={ImageUp}
         label={t('vault.restore.button')}
-        disabled={items.every(item => item.isDamaged)}
+        disabled={items.length === 0}
         onPress={() => onRequest({action: 'restore', items})}
         style={styles.button}
       />

@@ -17,7 +17,7 @@ export default function LockedView({unlocking}) {
       message={
         hasFailed
           ? describeVaultError(unlocking.error, t)
-          : t('vault.facts.authentication')
+          : t('vault.locked.message')
       }>
       <Button
         icon={FingerprintPattern}

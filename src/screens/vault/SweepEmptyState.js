@@ -29,7 +29,7 @@ export default function SweepEmptyState() {
       <StateView
         icon={ScanSearch}
         title={t('vault.sweep.searching')}
-        message={t('vault.facts.sweep')}
+        message={t('vault.sweep.searchingMessage')}
       />
     </>
   );

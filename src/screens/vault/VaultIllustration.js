@@ -17,8 +17,55 @@ const SIZE = 200;
 const CENTER = SIZE / 2;
 const TICK_COUNT = 36;
 const COMPACT_WINDOW_HEIGHT = 700;
+const STEEL = {
+  light: '#7C8C84',
+  body: '#3B4A44',
+  door: '#2C3833',
+  shadow: '#1A211E',
+};
 
-/** A safe door with `icon` on its dial. `fraction` fills the dial's ticks clockwise. */
+function SafeBody() {
+  return (
+    <G>
+      {[38, 138].map(x => (
+        <Rect
+          key={x}
+          x={x}
+          y={164}
+          width={24}
+          height={18}
+          rx={4}
+          fill={STEEL.door}
+        />
+      ))}
+      <Rect x={18} y={28} width={164} height={144} rx={16} fill={STEEL.body} />
+      <Rect
+        x={31}
+        y={41}
+        width={138}
+        height={118}
+        rx={8}
+        fill={STEEL.door}
+        stroke={STEEL.shadow}
+        strokeWidth={3}
+      />
+      {[58, 120].map(y => (
+        <Rect
+          key={y}
+          x={27}
+          y={y}
+          width={9}
+          height={22}
+          rx={3}
+          fill={STEEL.light}
+        />
+      ))}
+      <Rect x={152} y={80} width={7} height={40} rx={3.5} fill={STEEL.light} />
+    </G>
+  );
+}
+
+/** A safe with `icon` on its dial. `fraction` fills the dial's ticks clockwise. */
 export default function VaultIllustration({
   icon: Icon = LockKeyhole,
   tone = 'accent',
@@ -43,53 +90,25 @@ export default function VaultIllustration({
           </RadialGradient>
         </Defs>
         <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={`url(#${glowId})`} />
-        <Rect
-          x={28}
-          y={28}
-          width={144}
-          height={144}
-          rx={34}
-          fill={colors.surfaceElevated}
-          stroke={colors.border}
-          strokeWidth={2}
-        />
-        <Rect
-          x={37}
-          y={37}
-          width={126}
-          height={126}
-          rx={26}
-          fill={colors.surface}
-        />
-        {[58, 120].map(y => (
-          <Rect
-            key={y}
-            x={24}
-            y={y}
-            width={10}
-            height={22}
-            rx={4}
-            fill="#4A4A46"
-          />
-        ))}
-        <Circle cx={CENTER} cy={CENTER} r={52} fill={colors.background} />
+        <SafeBody />
+        <Circle cx={CENTER} cy={CENTER} r={43} fill={colors.background} />
         <G strokeLinecap="round" strokeWidth={2.2}>
           {range(TICK_COUNT).map(index => (
             <Line
               key={index}
               x1={CENTER}
               x2={CENTER}
-              y1={CENTER - 45}
-              y2={CENTER - (index % 3 === 0 ? 38 : 42)}
+              y1={CENTER - 38}
+              y2={CENTER - (index % 3 === 0 ? 32 : 35)}
               stroke={index < fraction * TICK_COUNT ? color : colors.outline}
               transform={`rotate(${(index * 360) / TICK_COUNT} ${CENTER} ${CENTER})`}
             />
           ))}
         </G>
-        <Circle cx={CENTER} cy={CENTER} r={30} fill={color} />
+        <Circle cx={CENTER} cy={CENTER} r={26} fill={color} />
       </Svg>
       <View>
-        <Icon color={colors.onAccent} size={size * 0.15} strokeWidth={2.2} />
+        <Icon color={colors.onAccent} size={size * 0.135} strokeWidth={2.2} />
       </View>
     </View>
   );

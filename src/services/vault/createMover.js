@@ -207,6 +207,11 @@ export function createMover({
 
   /** Both copies of an unconfirmed move are kept: the system dialog can outlive the process and still be confirmed. */
   async function completeInterruptedMoves() {
+    // During a background launch that dialog can still be open.
+    if (platform.lifecycle.getState() === 'background') {
+      return;
+    }
+
     try {
       for (const entryId of await storage.listJournalEntries()) {
         const assetIds = await storage.readJournalEntry(entryId);

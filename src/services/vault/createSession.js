@@ -4,6 +4,7 @@ import {createError, ErrorCode} from '../../utils/errors';
 import {
   findSection,
   getTemporaryFileName,
+  hasThumbnail,
   selectDisplaySection,
   selectResources,
   THUMBNAIL_ROLE,
@@ -106,9 +107,8 @@ export function createSession({platform, storage, keys, onItemsChanged}) {
     }
   }
 
-  function decryptSection(itemId, selectSection, {signal, onProgress} = {}) {
-    const extract = directory => async file => {
-      const section = selectSection(file.metadata.sections);
+  function decryptSection(file, section, {signal, onProgress} = {}) {
+    const extract = async directory => {
       const path = `${directory}/${getTemporaryFileName(section, 0)}`;
       let decryptedBytes = 0;
       await file.extractSection(section, path, length => {
@@ -118,21 +118,21 @@ export function createSession({platform, storage, keys, onItemsChanged}) {
       });
       return {uri: files.getUri(path), release: () => files.remove(directory)};
     };
-    return runTask(directory => readFile(itemId, extract(directory)), {
-      keepOutput: true,
-    });
+    return runTask(extract, {keepOutput: true});
   }
 
+  // A damaged thumbnail says nothing about the original, so it does not mark the item.
   async function getThumbnailUri(itemId) {
-    const selectThumbnail = sections => findSection(sections, THUMBNAIL_ROLE);
-    if (!selectThumbnail(itemsById.get(itemId)?.sections ?? [])) {
+    if (!hasThumbnail(itemsById.get(itemId)?.sections ?? [])) {
       return null;
     }
     if (!thumbnailUrisById.has(itemId)) {
-      thumbnailUrisById.set(
-        itemId,
-        (await decryptSection(itemId, selectThumbnail)).uri,
+      const file = await openFile(itemId);
+      const {uri} = await decryptSection(
+        file,
+        findSection(file.metadata.sections, THUMBNAIL_ROLE),
       );
+      thumbnailUrisById.set(itemId, uri);
     }
     return thumbnailUrisById.get(itemId);
   }
@@ -149,7 +149,13 @@ export function createSession({platform, storage, keys, onItemsChanged}) {
     listItems: () =>
       orderBy([...itemsById.values()], ['takenAt', 'id'], ['desc', 'asc']),
     openItem: (itemId, options) =>
-      decryptSection(itemId, selectDisplaySection, options),
+      readFile(itemId, file =>
+        decryptSection(
+          file,
+          selectDisplaySection(file.metadata.sections),
+          options,
+        ),
+      ),
 
     async close() {
       isClosed = true;

@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {createError} from '../../utils/errors';
 import {exportResources, requireSpaceForTransfer} from './originals';
 import {createChunkReporter} from './processItems';
@@ -31,24 +32,19 @@ export function restoreItem(
     const importDirectory = `${directory}/import`;
     await files.createDirectory(importDirectory);
     const onChunk = createChunkReporter(item.bytes, reportFraction);
-    const resources = await session.readFile(item.id, file =>
-      extractResources(file, importDirectory, onChunk),
-    );
+    const request = await session.readFile(item.id, async file => ({
+      ...pick(file.metadata, ['takenAt', 'location', 'isFavorite']),
+      resources: await extractResources(file, importDirectory, onChunk),
+    }));
 
-    const {takenAt, location, isFavorite} = item;
-    const assetId = await gallery.importOriginal({
-      resources,
-      takenAt,
-      location,
-      isFavorite,
-    });
+    const assetId = await gallery.importOriginal(request);
     await files.remove(importDirectory);
-    if (
-      !containsResources(
-        await exportResources(platform, assetId, `${directory}/export`),
-        resources,
-      )
-    ) {
+    const importedResources = await exportResources(
+      platform,
+      assetId,
+      `${directory}/export`,
+    );
+    if (!containsResources(importedResources, request.resources)) {
       throw createError(
         VaultErrorCode.VERIFICATION_FAILED,
         `Imported asset ${assetId} differs from item ${item.id}`,

@@ -173,3 +173,16 @@ test.each([
     expect(listVaultItems(app)).toEqual(expectedItems);
   },
 );
+
+test('restores an item whose thumbnail is damaged', async () => {
+  const {app, photos, itemIds} = await createFilledVault();
+  const thumbnailOffset = -(photos[0].data.length + 100);
+  corruptFile(getVaultFilePath(app, itemIds[0]), thumbnailOffset);
+  await expect(
+    app.services.vault.getThumbnailUri(itemIds[0]),
+  ).rejects.toMatchObject({code: 'INTEGRITY_FAILED'});
+
+  expect(await app.services.vault.restoreItems([itemIds[0]])).toMatchObject({
+    completedCount: 1,
+  });
+});
