@@ -18,11 +18,13 @@ export function useCategoryReview(category) {
   const {requestTrash, confirmationSheet} = useTrashFlow();
   const [hasTrashed, setHasTrashed] = useState(false);
 
+  /** Resolves to whether any item went to the Trash. */
   async function trashEntries(selectedEntries) {
     const {trashedAssetIds} = await requestTrash(selectedEntries, {category});
     if (trashedAssetIds.length > 0) {
       setHasTrashed(true);
     }
+    return trashedAssetIds.length > 0;
   }
 
   return {

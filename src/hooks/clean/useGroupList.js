@@ -25,6 +25,10 @@ export function useGroupList(category) {
     groupsQuery,
     loadMore: () =>
       groupsQuery.data.length === limit && setLimit(limit + PAGE_SIZE),
+    unpinGroups() {
+      pinnedGroupIds.current.clear();
+      groupsQuery.refetch();
+    },
     pinGroup: useCallback(groupId => pinnedGroupIds.current.add(groupId), []),
   };
 }

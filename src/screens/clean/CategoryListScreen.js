@@ -56,6 +56,7 @@ export default function CategoryListScreen({navigation, route}) {
       <BottomBar>
         <Button
           variant="trash"
+          testID="trash-selected"
           icon={Trash}
           disabled={selectedItems.length === 0}
           label={

@@ -22,9 +22,15 @@ export default function GroupReviewScreen({route}) {
   const {t} = useTranslation();
   const {formatBytes} = useFormat();
   const formatCountAndSize = useCountAndSize();
-  const {groupsQuery, loadMore, pinGroup} = useGroupList(category);
+  const {groupsQuery, loadMore, pinGroup, unpinGroups} = useGroupList(category);
   const review = useCategoryReview(category);
   const count = review.entries.length;
+
+  async function trashLookAlikes() {
+    if (await review.trashEntries(review.entries)) {
+      unpinGroups();
+    }
+  }
 
   const renderGroup = useCallback(
     ({item}) => <GroupRow group={item} category={category} onPin={pinGroup} />,
@@ -46,6 +52,7 @@ export default function GroupReviewScreen({route}) {
         <BottomBar>
           <Button
             variant="trash"
+            testID="trash-look-alikes"
             icon={Trash}
             disabled={count === 0}
             label={
@@ -56,7 +63,7 @@ export default function GroupReviewScreen({route}) {
                     size: formatBytes(review.totalBytes),
                   })
             }
-            onPress={() => review.trashEntries(review.entries)}
+            onPress={trashLookAlikes}
           />
         </BottomBar>
       </>
