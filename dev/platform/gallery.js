@@ -5,6 +5,7 @@ import {setImmediate} from 'node:timers/promises';
 import {pick} from 'es-toolkit';
 import {createError, ErrorCode} from '../../src/utils/errors';
 import {renderImage, renderThumbnail} from '../media/renderImage';
+import {validatePixelOptions} from './validatePixelOptions';
 
 const MAX_OUTPUT_PIXEL_COUNT = 4194304;
 const ASSET_FIELDS = [
@@ -26,25 +27,6 @@ const ASSET_FIELDS = [
   'isDeletable',
   'burstId',
 ];
-
-function validatePixelOptions({width, height, fit, region}) {
-  const isSizeValid = [width, height].every(
-    side => Number.isInteger(side) && side > 0,
-  );
-  const isRegionValid =
-    !region ||
-    (region.x >= 0 &&
-      region.y >= 0 &&
-      region.width > 0 &&
-      region.height > 0 &&
-      region.x + region.width < 1.0001 &&
-      region.y + region.height < 1.0001);
-  if (!isSizeValid || !isRegionValid || !['fill', 'inside'].includes(fit)) {
-    throw new Error(
-      `Invalid readPixels options ${JSON.stringify({width, height, fit, region})}`,
-    );
-  }
-}
 
 /** Stands in for camera-roll and the MediaAccess module. */
 export function createGallery(device, {files, subscribe}) {
