@@ -1,4 +1,5 @@
 import {sumBy} from 'es-toolkit';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crown from 'lucide-react-native/icons/crown';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
@@ -64,9 +65,10 @@ function Confirmation({plan, category, onUpgrade}) {
   );
 }
 
-function QuotaOffer({plan}) {
+function QuotaOffer({plan, previousResult}) {
   const {t} = useTranslation();
   const {formatBytes} = useFormat();
+  const trashedCount = previousResult.trashedAssetIds.length;
   const sentences = [
     useRemainderText(plan),
     plan.remainingBytes > 0 &&
@@ -76,10 +78,16 @@ function QuotaOffer({plan}) {
   return (
     <>
       <Heading>{t('clean.quota.limitTitle')}</Heading>
-      <PreviewStrip
-        items={plan.overQuotaItems}
-        totalCount={plan.overQuotaItems.length}
-      />
+      {trashedCount > 0 && (
+        <Banner
+          icon={CircleCheck}
+          tone="accent"
+          message={t('clean.trash.done', {
+            count: trashedCount,
+            size: formatBytes(previousResult.bytes),
+          })}
+        />
+      )}
       <AppText color="textSecondary">
         {sentences.filter(Boolean).join(' ')}
       </AppText>
@@ -92,6 +100,7 @@ export default function TrashSheet({
   isVisible,
   planQuery,
   category,
+  previousResult,
   isSending,
   onConfirm,
   onUpgrade,
@@ -113,7 +122,7 @@ export default function TrashSheet({
       );
     }
     if (isOverQuota) {
-      return <QuotaOffer plan={plan} />;
+      return <QuotaOffer plan={plan} previousResult={previousResult} />;
     }
     if (planQuery.isPending) {
       return (

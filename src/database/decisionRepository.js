@@ -120,17 +120,17 @@ export function createDecisionRepository(database) {
       ]);
     },
 
-    /** Lists the months that have items, newest first. The cover is the newest item that is not a screenshot. */
+    /** Lists the months that have items, newest first. The cover is the newest item that is neither a screenshot nor sensitive. */
     async listMonths() {
       const {rows} = await database.execute(
         `SELECT month, COUNT(*) AS itemCount, SUM(bytes) AS bytes, SUM(isKept) AS keptCount,
            SUM(NOT isKept AND EXISTS (
              SELECT 1 FROM swipes WHERE swipes.assetId = dated.assetId AND deckId = month
            )) AS markedCount,
-           MAX(iif(isScreenshot, 0, takenAt)) AS coverTakenAt, assetId AS coverAssetId
+           MAX(iif(isScreenshot OR mediaId IN (SELECT mediaId FROM sensitiveFlags), 0, takenAt)) AS coverTakenAt, assetId AS coverAssetId
          FROM (
            SELECT strftime('%Y-%m', takenAt / 1000, 'unixepoch', 'localtime') AS month,
-             assetId, takenAt, isScreenshot, ${LOCAL_BYTES} AS bytes, ${IS_KEPT} AS isKept
+             mediaId, assetId, takenAt, isScreenshot, ${LOCAL_BYTES} AS bytes, ${IS_KEPT} AS isKept
            FROM mediaItems AS item WHERE isDeletable
          ) AS dated
          WHERE month IS NOT NULL GROUP BY month ORDER BY month DESC`,

@@ -86,7 +86,6 @@ export function useTrashFlow() {
     setIsSending(true);
     try {
       const result = await trash.trashItems(request.assetIds, request.options);
-      showResult(result);
       if (result.trashedAssetIds.length > 0) {
         platform.haptics.trigger('success');
       }
@@ -94,6 +93,7 @@ export function useTrashFlow() {
         const assetIds = result.overQuotaAssetIds;
         setRequest({...request, planKey: nanoid(), assetIds, result});
       } else {
+        showResult(result);
         closeSheet(result);
       }
     } catch (error) {
@@ -110,6 +110,7 @@ export function useTrashFlow() {
       isVisible={isFocused}
       planQuery={planQuery}
       category={request.options.category}
+      previousResult={request.result}
       isSending={isSending}
       onConfirm={sendRequest}
       onUpgrade={() => navigation.navigate('Paywall')}

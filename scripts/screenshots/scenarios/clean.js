@@ -148,11 +148,11 @@ export default {
       const {app, page, t, capture, navigate} = preview;
       await navigate('SwipeReview', {deckId: 'blurry'});
       await capture('start');
-      await dragCard(preview, -125);
+      await dragCard(preview, -145);
       await capture('dragLeft');
       await page.mouse.up();
       await app.waitForTimeout(500);
-      await dragCard(preview, 125);
+      await dragCard(preview, 145);
       await capture('dragRight');
       await page.mouse.up();
       await pressButton(app, t('clean.swipe.trash'));
@@ -166,6 +166,9 @@ export default {
   swipeVideo: {
     async run({app, t, capture, navigate}) {
       await navigate('SwipeReview', {deckId: 'largeVideos'});
+      await app.waitForFunction(
+        () => document.querySelector('video')?.currentTime > 0,
+      );
       await capture();
       await pressButton(app, t('clean.swipe.keep'));
       await pressButton(app, t('clean.swipe.finish'));

@@ -38,9 +38,7 @@ test('says when the free quota is spent', async () => {
     assets: createScreenshots([MB]),
     prepare: app => spendQuota(app, 500 * MB),
   });
-  expect(
-    await screen.findByText('Your free cleaning is used up'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Free limit reached')).toBeOnTheScreen();
 });
 
 test('restores an action from Recently trashed on Android', async () => {

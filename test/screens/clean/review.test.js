@@ -16,7 +16,7 @@ test('keeps the copy that the user chose instead of the suggested keeper', async
   const {controls} = await openCategory('Duplicates', {
     assets: await createCopies(2),
   });
-  await pressButton('Keep instead');
+  await pressButton(/^Keep instead/);
   await screen.findByText('Your choice');
   await pressButton(/^Trash 1 look-alike/);
   await confirmTrashSheet();

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import {useCountAndSize} from '../../../hooks/clean/useCountAndSize';
 import {
   isToggleable,
   useGroupActions,
@@ -28,12 +27,12 @@ function computeTileSize(windowWidth, members) {
 /** `onPin` is called with the group's id before any action that can leave it without look-alikes. */
 export default function GroupRow({group, category, onPin}) {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
-  const formatCountAndSize = useCountAndSize();
+  const {formatBytes, formatDate} = useFormat();
   const navigation = useNavigation();
   const {setKeeper, setKept} = useGroupActions();
   const {groupId, members} = group;
   const tileSize = computeTileSize(useWindowDimensions().width, members);
+  const countText = t('common.items', {count: members.length});
   const hasLookAlikes = members.some(member => member.isLookAlike);
 
   const withPin = action => member => {
@@ -54,7 +53,12 @@ export default function GroupRow({group, category, onPin}) {
         <View accessible style={styles.texts}>
           <AppText variant="label">{formatDate(members[0].takenAt)}</AppText>
           <AppText variant="footnote" color="textSecondary">
-            {formatCountAndSize(members.length, group.reclaimBytes)}
+            {hasLookAlikes
+              ? t('clean.groups.saving', {
+                  items: countText,
+                  size: formatBytes(group.reclaimBytes),
+                })
+              : countText}
           </AppText>
         </View>
         {members.some(isToggleable) && (

@@ -6,14 +6,13 @@ import Badge from '../../../components/Badge';
 import AccentBadge from '../AccentBadge';
 
 /** Why a member stays: the keeper's reason or its protection. A look-alike has no badge. */
-export default function MemberBadge({member, keeperReason, style}) {
+export default function MemberBadge({member, keeperReason}) {
   const {t} = useTranslation();
   if (member.isKeeper) {
     return (
       <AccentBadge
         icon={Star}
         label={t(`clean.groups.reasons.${keeperReason}`)}
-        style={style}
       />
     );
   }
@@ -22,7 +21,6 @@ export default function MemberBadge({member, keeperReason, style}) {
       <Badge
         icon={member.protection === 'favorite' ? Heart : ShieldCheck}
         label={t(`clean.groups.protections.${member.protection}`)}
-        style={style}
       />
     )
   );

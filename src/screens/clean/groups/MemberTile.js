@@ -1,4 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
@@ -11,6 +13,26 @@ import {useFormat} from '../../../hooks/useFormat';
 import {colors, radii, sizes, spacing} from '../../../styles/theme';
 import MemberBadge from './MemberBadge';
 
+function TrashCheckbox({isChecked, onPress}) {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={t('clean.swipe.trash')}
+      onPress={onPress}
+      style={styles.checkbox}>
+      {isChecked ? (
+        <View style={styles.trashMark}>
+          <Trash color={colors.onAccent} size={15} strokeWidth={2.4} />
+        </View>
+      ) : (
+        <CheckMark isOnPhoto style={styles.emptyMark} />
+      )}
+    </Touchable>
+  );
+}
+
 export default function MemberTile({
   member,
   keeperReason,
@@ -21,67 +43,64 @@ export default function MemberTile({
 }) {
   const {t} = useTranslation();
   const {formatBytes, formatDuration} = useFormat();
-  const sizeLabel = member.isCloudOnly
-    ? t('media.inCloud')
-    : formatBytes(member.bytes);
-  const FooterContainer = member.isKeeper ? View : Touchable;
-  const footerProps = !member.isKeeper && {
-    onPress: () => onChooseKeeper(member),
-  };
+  const sizeText = (
+    <AppText variant="caption" color="textSecondary">
+      {member.isCloudOnly ? t('media.inCloud') : formatBytes(member.bytes)}
+    </AppText>
+  );
 
   return (
     <View
       testID={member.isKeeper ? 'keeper-tile' : 'member-tile'}
       style={[styles.tile, {width: size.width}]}>
       <Touchable
-        aria-label={`${t('clean.groups.compare')}, ${sizeLabel}`}
+        aria-label={t('clean.groups.compare')}
         onPress={() => onCompare(member)}>
         <Thumbnail
           item={member}
           maxSide={600}
           resizeMode="contain"
           style={size}>
-          <View style={styles.details}>
+          <View style={styles.badges}>
             {member.type === 'video' && (
               <Badge icon={Play} label={formatDuration(member.durationMs)} />
             )}
-            <Badge label={sizeLabel} />
+            {!member.isKeeper && <MemberBadge member={member} />}
           </View>
         </Thumbnail>
       </Touchable>
-      <View style={[styles.reason, isToggleable(member) && styles.shortReason]}>
-        <MemberBadge member={member} keeperReason={keeperReason} />
-      </View>
       {isToggleable(member) && (
-        <Touchable
-          role="checkbox"
-          aria-checked={member.isLookAlike}
-          aria-label={t('clean.swipe.trash')}
+        <TrashCheckbox
+          isChecked={member.isLookAlike}
           onPress={() => onToggle(member)}
-          style={styles.checkbox}>
-          <CheckMark
-            isChecked={member.isLookAlike}
-            isOnPhoto
-            color={colors.trash}
-          />
+        />
+      )}
+      {member.isKeeper ? (
+        <>
+          <View accessible style={[styles.footer, styles.keeperFooter]}>
+            <View style={styles.reason}>
+              <Star color={colors.keep} fill={colors.keep} size={12} />
+              <AppText variant="badge" color="keep" style={styles.reasonText}>
+                {t(`clean.groups.reasons.${keeperReason}`)}
+              </AppText>
+            </View>
+            {sizeText}
+          </View>
+          <View style={styles.outline} />
+        </>
+      ) : (
+        <Touchable style={styles.footer} onPress={() => onChooseKeeper(member)}>
+          <AppText variant="badge" isCentered>
+            {t('clean.groups.keepInstead')}
+          </AppText>
+          {sizeText}
         </Touchable>
       )}
-      <FooterContainer style={styles.footer} {...footerProps}>
-        <AppText
-          variant="badge"
-          color={member.isKeeper ? 'keep' : 'text'}
-          isCentered>
-          {t(
-            member.isKeeper
-              ? 'clean.groups.keeper'
-              : 'clean.groups.keepInstead',
-          )}
-        </AppText>
-      </FooterContainer>
-      {member.isKeeper && <View style={styles.outline} />}
     </View>
   );
 }
+
+const MARK_SIZE = 28;
 
 const styles = StyleSheet.create({
   tile: {
@@ -96,20 +115,12 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     pointerEvents: 'none',
   },
-  reason: {
+  badges: {
     position: 'absolute',
-    top: spacing.sm,
-    start: spacing.sm,
-    end: spacing.sm,
+    start: 6,
+    end: 6,
+    bottom: 6,
     alignItems: 'flex-start',
-    pointerEvents: 'none',
-  },
-  shortReason: {end: sizes.touchTarget},
-  details: {
-    position: 'absolute',
-    start: spacing.sm,
-    bottom: spacing.sm,
-    flexDirection: 'row',
     gap: spacing.xs,
   },
   checkbox: {
@@ -119,12 +130,25 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'flex-end',
-    padding: spacing.sm,
+    padding: 6,
   },
+  trashMark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.trash,
+  },
+  emptyMark: {width: MARK_SIZE, height: MARK_SIZE},
   footer: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
+  keeperFooter: {backgroundColor: colors.accentTint},
+  reason: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  reasonText: {flexShrink: 1},
 });

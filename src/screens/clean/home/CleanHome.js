@@ -50,8 +50,8 @@ export default function CleanHome() {
             previewItems={previews?.[totals.category] ?? []}
           />
         ))}
-        <CompressCards />
         <ReviewTools keptCount={summary.keptCount} />
+        <CompressCards />
         <EmptyCategories
           categories={emptyCategories.map(totals => totals.category)}
         />

@@ -6,34 +6,40 @@ import {useBurstNotice} from '../../../hooks/clean/useBurstNotice';
 import {colors, spacing} from '../../../styles/theme';
 import {CATEGORY_ICONS} from '../CategoryIcon';
 
-function EmptyCategoryRow({category, status}) {
+/** A `notice` replaces the statement that nothing was found. */
+function EmptyCategoryRow({category, notice}) {
   const {t} = useTranslation();
+  const isScanDone = useSelector(({scan}) => scan.phase === 'done');
   const Icon = CATEGORY_ICONS[category];
   return (
     <View accessible style={styles.row}>
       <Icon color={colors.textSecondary} size={18} />
-      <AppText color="textSecondary" style={styles.name}>
-        {t(`clean.categories.${category}`)}
-      </AppText>
-      <View style={styles.status}>
-        <AppText variant="footnote" color="textSecondary">
-          {status}
+      <View style={styles.texts}>
+        <AppText color="textSecondary">
+          {t(`clean.categories.${category}`)}
         </AppText>
+        {notice && (
+          <AppText variant="footnote" color="textSecondary">
+            {notice}
+          </AppText>
+        )}
       </View>
+      {!notice && (
+        <AppText variant="footnote" color="textSecondary" style={styles.status}>
+          {t(isScanDone ? 'clean.home.noneFound' : 'clean.home.noneYet')}
+        </AppText>
+      )}
     </View>
   );
 }
 
 export default function EmptyCategories({categories}) {
-  const {t} = useTranslation();
   const burstNotice = useBurstNotice();
-  const isScanDone = useSelector(({scan}) => scan.phase === 'done');
-  const status = t(isScanDone ? 'clean.home.noneFound' : 'clean.home.noneYet');
   return categories.map(category => (
     <EmptyCategoryRow
       key={category}
       category={category}
-      status={(category === 'bursts' && burstNotice) || status}
+      notice={category === 'bursts' && burstNotice}
     />
   ));
 }
@@ -46,6 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  name: {flex: 1},
-  status: {maxWidth: '58%'},
+  texts: {flex: 1},
+  status: {maxWidth: '45%'},
 });

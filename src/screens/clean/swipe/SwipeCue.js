@@ -6,6 +6,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
+import {useIsRtl} from '../../../hooks/useLayoutDirection';
 import {colors, radii, spacing} from '../../../styles/theme';
 import {COMMIT_DISTANCE} from '../../../utils/getSwipeDecision';
 import {DECISION_STYLES} from './decisionStyles';
@@ -14,6 +15,9 @@ import {DECISION_STYLES} from './decisionStyles';
 export default function SwipeCue({decision, offsetX}) {
   const {t} = useTranslation();
   const {icon: Icon, color, direction} = DECISION_STYLES[decision];
+  // The cue is on the trailing edge, which stays on screen during the drag.
+  const startDirection = useIsRtl() ? 1 : -1;
+  const alignItems = direction === startDirection ? 'flex-end' : 'flex-start';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       offsetX.get() * direction,
@@ -25,7 +29,7 @@ export default function SwipeCue({decision, offsetX}) {
   return (
     <Animated.View
       aria-hidden
-      style={[styles.overlay, {borderColor: color}, fadeStyle]}>
+      style={[styles.overlay, {alignItems, borderColor: color}, fadeStyle]}>
       <View style={[styles.cue, {borderColor: color}]}>
         <Icon color={color} size={28} strokeWidth={2.4} />
         <AppText variant="subtitle" color={color}>
@@ -39,8 +43,7 @@ export default function SwipeCue({decision, offsetX}) {
 const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    paddingTop: spacing.xxl,
+    padding: spacing.xl,
     borderRadius: radii.swipeCard,
     borderWidth: 3,
     pointerEvents: 'none',
@@ -49,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1.5,

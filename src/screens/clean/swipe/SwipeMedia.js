@@ -42,19 +42,18 @@ export default function SwipeMedia({
           blurRadius={24}
           style={styles.backdrop}
         />
-        {isVideo && isCurrent ? (
+        <Thumbnail
+          item={item}
+          maxSide={1600}
+          resizeMode="contain"
+          style={styles.picture}
+        />
+        {isVideo && isCurrent && (
           <GalleryVideo
             item={item}
             isLooping
             isPaused={isPaused}
             isMuted={isMuted}
-            style={styles.picture}
-          />
-        ) : (
-          <Thumbnail
-            item={item}
-            maxSide={1600}
-            resizeMode="contain"
             style={styles.picture}
           />
         )}
@@ -109,7 +108,7 @@ export default function SwipeMedia({
 const styles = StyleSheet.create({
   media: {flex: 1, pointerEvents: 'none'},
   backdrop: {...StyleSheet.absoluteFill, opacity: 0.35},
-  picture: {flex: 1, backgroundColor: 'transparent'},
+  picture: {...StyleSheet.absoluteFill, backgroundColor: 'transparent'},
   footer: {
     position: 'absolute',
     start: spacing.lg,

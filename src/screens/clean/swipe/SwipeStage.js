@@ -8,6 +8,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ErrorState from '../../../components/ErrorState';
 import IconButton from '../../../components/IconButton';
+import ProgressBar from '../../../components/ProgressBar';
 import {sumBytes} from '../../../hooks/clean/useCategoryReview';
 import {useCountAndSize} from '../../../hooks/clean/useCountAndSize';
 import {useEntryItems} from '../../../hooks/clean/useEntryItems';
@@ -15,7 +16,7 @@ import {colors, radii, spacing} from '../../../styles/theme';
 import SwipeButtons from './SwipeButtons';
 import SwipeCard from './SwipeCard';
 
-// Mounted cards load their pictures. The previous one stays mounted for its exit and for undo.
+// Mounted cards load their pictures. Swiped ones stay mounted for their exit and for undo.
 const PREVIOUS_CARD_COUNT = 2;
 const NEXT_CARD_COUNT = 2;
 
@@ -63,6 +64,10 @@ export default function SwipeStage({deck, isUntouched, onFinish}) {
   const [isMuted, setIsMuted] = useState(true);
   const {entries, currentIndex} = deck;
   const {cards, itemsQuery} = useCards(deck);
+  const position = t('clean.swipe.position', {
+    position: currentIndex + 1,
+    total: entries.length,
+  });
   const currentCard = cards.find(card => card.depth === 0);
 
   return (
@@ -75,12 +80,18 @@ export default function SwipeStage({deck, isUntouched, onFinish}) {
           onPress={() => navigation.goBack()}
         />
         <View style={styles.position}>
-          <AppText variant="label" aria-live="polite" isCentered>
-            {t('clean.swipe.position', {
-              position: currentIndex + 1,
-              total: entries.length,
-            })}
+          <AppText
+            variant="label"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.2}
+            isCentered>
+            {position}
           </AppText>
+          <ProgressBar
+            fraction={currentIndex / entries.length}
+            label={position}
+            style={styles.progress}
+          />
         </View>
         <Button
           variant="secondary"
@@ -135,13 +146,15 @@ const styles = StyleSheet.create({
   topBar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   position: {
     minHeight: 48,
-    flexShrink: 1,
+    flex: 1,
+    gap: 3,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  finish: {marginStart: 'auto', maxWidth: '42%'},
+  progress: {height: 3},
+  finish: {maxWidth: '42%'},
   tally: {
     flexDirection: 'row',
     alignItems: 'center',
