@@ -96,7 +96,7 @@ function createExitError(exitCode, errorOutput) {
 }
 
 /** Stands in for the VideoTranscoder module. Without FFmpeg it acts as a phone with no H.265 encoder. */
-export function createVideoTranscoder({os}) {
+export function createVideoTranscoder({os, exitSignal}) {
   return {
     async getCapabilities() {
       const hasEncoder = await detectHevcEncoder();
@@ -114,7 +114,7 @@ export function createVideoTranscoder({os}) {
         );
       });
       const encoder = spawn('ffmpeg', buildArguments(os, request), {
-        signal,
+        signal: AbortSignal.any([signal, exitSignal].filter(Boolean)),
         killSignal: 'SIGKILL',
       });
       let errorOutput = '';

@@ -44,9 +44,11 @@ export function stallNextTranscode(transcode) {
         await writeFile(outputPath, 'partial output');
         onProgress(0.4);
         await new Promise((resolve, reject) => {
-          signal.addEventListener('abort', () =>
-            reject(createError(ErrorCode.CANCELLED, 'Transcoding was aborted')),
-          );
+          const rejectIfAborted = () =>
+            signal.aborted &&
+            reject(createError(ErrorCode.CANCELLED, 'Transcoding was aborted'));
+          signal.addEventListener('abort', rejectIfAborted);
+          rejectIfAborted();
           onStalled(reject);
         });
       },
