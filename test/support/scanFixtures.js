@@ -66,3 +66,37 @@ export function createFlatImage(background, {width = 640, height = 480} = {}) {
     .jpeg()
     .toBuffer();
 }
+
+export const createPendingPromise = () => new Promise(() => {});
+
+export async function createUnscannedApp(photoCount, options) {
+  return createTestServices({
+    assets: describeFiles(await createDistinctFiles(photoCount)),
+    ...options,
+  });
+}
+
+/** Awaits `onDecode(assetId)` before each decode. */
+export function interceptDecodes({gallery}, onDecode) {
+  const {readPixels} = gallery;
+  return jest
+    .spyOn(gallery, 'readPixels')
+    .mockImplementation(async (assetId, options) => {
+      await onDecode(assetId);
+      return readPixels(assetId, options);
+    });
+}
+
+export function waitForPhase({events}, expectedPhase) {
+  return new Promise(resolve =>
+    events.on(
+      'scanStatusChanged',
+      ({phase}) => phase === expectedPhase && resolve(),
+    ),
+  );
+}
+
+/** Freezes timeouts but not the tasks in which the stand-ins answer. A killed app leaves its decode timeouts behind. */
+export function freezeTimeouts() {
+  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'performance']});
+}

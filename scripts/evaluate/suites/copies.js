@@ -78,9 +78,12 @@ export default async function evaluateCopies({datasetDirectory}) {
       copy.variant !== 'exact' &&
       findGroup(copy)?.keeper === copy.asset.assetId,
   );
-  // An earlier file that holds all the information of a later one cannot be told from its original.
-  const isDistinguishable = copy =>
-    !copy.isEarlier || /^(resized|quality[36]0)/.test(copy.variant);
+  const isFullQuality = copy => /^(enlarged|quality(85|98))/.test(copy.variant);
+  const countBackdated = predicate => {
+    const isCounted = copy =>
+      copy.isEarlier && copy.variant !== 'exact' && predicate(copy);
+    return `${keptCopies.filter(isCounted).length} of ${copies.filter(isCounted).length}`;
+  };
   const originalIds = new Map(
     copies.map(copy => [copy.asset.assetId, copy.originalId]),
   );
@@ -96,13 +99,17 @@ export default async function evaluateCopies({datasetDirectory}) {
       min: 0.98,
     },
     {
-      metric: 'later or degraded copies that beat their original',
-      value: keptCopies.filter(isDistinguishable).length,
+      metric: 'copies that beat their original',
+      value: keptCopies.filter(copy => !copy.isEarlier).length,
       max: 0,
     },
     {
-      metric: 'backdated full-quality copies that beat their original',
-      value: keptCopies.filter(copy => !isDistinguishable(copy)).length,
+      metric: 'the same, for shrunken or compressed copies dated before it',
+      value: countBackdated(copy => !isFullQuality(copy)),
+    },
+    {
+      metric: 'the same, for enlarged or high-quality copies dated before it',
+      value: countBackdated(isFullQuality),
     },
     {
       metric: `groups that mix distinct files (of ${distinctAssets.length} files)`,

@@ -18,28 +18,37 @@ const MAX_CHROMA_DIFFERENCE = 40;
 // Two dark frames differ little because they hold only noise, which does not correlate.
 const MIN_DETAIL_CORRELATION = 0.8;
 const MIN_SHARPER_DETAIL_RATIO = 1.5;
-const MIN_ORIGINAL_INFORMATION_RATIO = 1.05;
+const MAX_REENCODED_INFORMATION_RATIO = 1.05;
+const MAX_ENLARGED_INFORMATION_RATIO = 1.25;
 
 function createMatch({keeper, reason}) {
   return {isMatch: true, preferredId: keeper.mediaId, reason};
 }
 
-/** Of two copies the larger is the original, unless it was made later and adds no information. */
+/** True when `larger` was made later from `smaller`, by enlarging it or saving it at a higher quality. */
+async function isDerivedFromSmaller(comparer, larger, smaller) {
+  const isComparable =
+    smaller.width > 0 && !larger.isCloudOnly && !smaller.isCloudOnly;
+  // No camera writes WebP, so such a file is a copy whatever its date.
+  if (
+    !isComparable ||
+    compareAge(larger, smaller) >= 0 ||
+    smaller.mimeType === 'image/webp'
+  ) {
+    return false;
+  }
+  const maxRatio = hasSameDimensions(larger, smaller)
+    ? MAX_REENCODED_INFORMATION_RATIO
+    : MAX_ENLARGED_INFORMATION_RATIO;
+  return (await comparer.measureInformationRatio(larger, smaller)) <= maxRatio;
+}
+
 async function selectOriginal(comparer, items) {
   const [larger, smaller] = [...items].sort(compareSize);
   if (compareSize(larger, smaller) === 0) {
     return selectKeeper(items);
   }
-  const canBeDerived =
-    compareAge(larger, smaller) < 0 &&
-    smaller.width > 0 &&
-    !larger.isCloudOnly &&
-    !smaller.isCloudOnly;
-  if (
-    canBeDerived &&
-    (await comparer.measureInformationRatio(larger, smaller)) <
-      MIN_ORIGINAL_INFORMATION_RATIO
-  ) {
+  if (await isDerivedFromSmaller(comparer, larger, smaller)) {
     return {keeper: smaller, reason: 'original'};
   }
   return {
@@ -89,7 +98,7 @@ export async function comparePhotoDuplicates(comparer, first, second) {
 }
 
 /** Videos match only when their files are identical. */
-export async function compareVideoDuplicates(gallery, first, second) {
+export async function compareVideoDuplicates(comparer, first, second) {
   if (
     first.bytes !== second.bytes ||
     first.durationMs !== second.durationMs ||
@@ -98,9 +107,7 @@ export async function compareVideoDuplicates(gallery, first, second) {
   ) {
     return RULED_OUT;
   }
-  const isIdentical =
-    (await gallery.hashOriginal(first.assetId)) ===
-    (await gallery.hashOriginal(second.assetId));
+  const isIdentical = await comparer.hasIdenticalFiles(first, second);
   return isIdentical
     ? createMatch(selectKeeper([first, second]))
     : {isMatch: false};

@@ -38,10 +38,8 @@ export function createGroupingService({
   let controller = new AbortController();
 
   function createMatcher(mediaIds) {
-    const {gallery} = platform;
     return loadMatcher(
       {
-        gallery,
         library,
         comparer,
         repository: comparisonRepository,

@@ -2,6 +2,7 @@ import {mapValues} from 'es-toolkit';
 import alignmentGraph from '../../assets/graphs/scanAlignment.generated';
 import coefficientGraph from '../../assets/graphs/scanCoefficient.generated';
 import differenceGraph from '../../assets/graphs/scanDifference.generated';
+import {createError, ErrorCode} from '../../utils/errors';
 import {readPixels, toPixelTensor} from '../library/readPixels';
 import {createLazySession} from '../scan/createLazySession';
 import {hasSameDimensions} from './pairRules';
@@ -38,7 +39,15 @@ function getCenterCrop({width, height}) {
   };
 }
 
-/** Decodes pairs of photos and measures how they differ. */
+function throwReadError(item, cause) {
+  throw createError(
+    ErrorCode.DECODE_FAILED,
+    `Cannot read asset "${item.assetId}": ${cause.message}`,
+    cause,
+  );
+}
+
+/** Measures how two items differ. Any failure to read one rejects with DECODE_FAILED. */
 export function createPixelComparer(platform) {
   const sessions = mapValues(
     {
@@ -51,13 +60,17 @@ export function createPixelComparer(platform) {
   // A burst frame is compared with several of its neighbours.
   const thumbnails = new Map();
 
-  async function readTensor(item, options) {
-    return toPixelTensor(
-      await readPixels(platform.gallery, item.assetId, {
-        ...options,
-        fit: 'fill',
-      }),
-    );
+  function readTensor(item, options) {
+    return readPixels(platform.gallery, item.assetId, {
+      ...options,
+      fit: 'fill',
+    }).then(toPixelTensor, error => throwReadError(item, error));
+  }
+
+  function hashFile(item) {
+    return platform.gallery
+      .hashOriginal(item.assetId)
+      .catch(error => throwReadError(item, error));
   }
 
   function readThumbnail(item) {
@@ -109,6 +122,9 @@ export function createPixelComparer(platform) {
         ? first.nonzeroFraction / second.nonzeroFraction
         : first.highFrequencyEnergy / second.highFrequencyEnergy;
     },
+
+    hasIdenticalFiles: async (first, second) =>
+      (await hashFile(first)) === (await hashFile(second)),
 
     clearCache: () => thumbnails.clear(),
     release: () =>

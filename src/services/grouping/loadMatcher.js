@@ -1,6 +1,5 @@
 import {chunk} from 'es-toolkit';
 import {createError, ErrorCode} from '../../utils/errors';
-import {DECODE_TIMEOUT} from '../library/readPixels';
 import {compareBurstFrames} from './compareBurstFrames';
 import {
   comparePhotoDuplicates,
@@ -14,12 +13,6 @@ import {
 } from './pairRules';
 
 const PAGE_SIZE = 250;
-const UNREADABLE_ERROR_CODES = [
-  ErrorCode.ASSET_IN_CLOUD,
-  ErrorCode.ASSET_NOT_FOUND,
-  ErrorCode.DECODE_FAILED,
-  DECODE_TIMEOUT,
-];
 
 const orderPair = (first, second) =>
   first.mediaId < second.mediaId ? [first, second] : [second, first];
@@ -41,7 +34,7 @@ function canMatch(kind, first, second) {
  * is decoded twice.
  */
 export async function loadMatcher(
-  {gallery, library, comparer, repository, signal},
+  {library, comparer, repository, signal},
   mediaIds,
 ) {
   const itemsById = new Map();
@@ -79,7 +72,7 @@ export async function loadMatcher(
       return compareBurstFrames(comparer, first, second);
     }
     return first.type === 'video'
-      ? compareVideoDuplicates(gallery, first, second)
+      ? compareVideoDuplicates(comparer, first, second)
       : comparePhotoDuplicates(comparer, first, second);
   }
 
@@ -95,7 +88,7 @@ export async function loadMatcher(
         await compareContent(kind, first, second),
       );
     } catch (error) {
-      if (!UNREADABLE_ERROR_CODES.includes(error.code)) {
+      if (error.code !== ErrorCode.DECODE_FAILED) {
         throw error;
       }
       // Drops the row of a removed or edited asset, and rejects if access was revoked.

@@ -3,6 +3,7 @@ import {createTestServices} from '../../support/createTestServices';
 import {createPhoto, PHOTOS} from '../../support/images';
 import {
   describeFiles,
+  freezeTimeouts,
   readGroups,
   START_TIME,
 } from '../../support/scanFixtures';
@@ -48,8 +49,7 @@ test('reaches the same groups wherever the process is killed', async () => {
   const statementCount = getStatementCount();
   const expectedGroups = await readSortedGroups(reference.services);
   expect(expectedGroups).toHaveLength(2);
-  // A killed process leaves its decode timeouts behind.
-  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'performance']});
+  freezeTimeouts();
 
   for (const pointIndex of range(1, KILL_POINT_COUNT + 1)) {
     const killIndex = Math.floor(
