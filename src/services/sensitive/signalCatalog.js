@@ -35,6 +35,7 @@ export const SIGNAL_CATALOG = {
         'numberIssuer',
         'numberAlone',
         'numberWithBrand',
+        'unexplainedNumber',
       ],
       cardSecurityCode: ['securityCode'],
       cardDetails: ['expiryDate', 'expiryWithBrand', 'cardBackWords'],
@@ -61,7 +62,7 @@ export const SIGNAL_CATALOG = {
     evidence: {
       recoveryPhrase: [
         'seedWordRun',
-        'seedWordList',
+        'seedWordSet',
         'numberedSeedWords',
         'titledWordList',
       ],
@@ -76,12 +77,6 @@ export const SIGNAL_CATALOG = {
       pinCode: ['pinValue'],
     },
     support: [],
-    against: [
-      'faintPasswordValue',
-      'signInWords',
-      'sourceCode',
-      'prices',
-      'denseText',
-    ],
+    against: ['signInWords', 'sourceCode', 'prices', 'denseText'],
   },
 };

@@ -197,7 +197,7 @@ test.each([
     'a form with a hidden password',
     ['Email', 'sample@example.com', 'Password', '••••••••', 'Continue'],
   ],
-  ['a placeholder', ['Wi-Fi', 'Password:', {text: 'Password', contrast: 0.3}]],
+  ['a placeholder', ['Wi-Fi', 'Password:', {text: 'mysecret', contrast: 0.3}]],
   ['a forgotten-password link', ['Forgot password?', 'Version2']],
   ['a sentence about a password', ['The password is on the fridge']],
   [

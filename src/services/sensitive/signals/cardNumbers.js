@@ -30,6 +30,8 @@ const DIGIT_REPLACEMENTS = {
   q: 9,
 };
 const CARD_LAYOUTS = ['4,4,4,4', '4,6,5', '4,6,4', '4,4,4,4,3', '6,13'];
+/** The lowest layout score of a complete number in groups. */
+export const GROUPED_LAYOUT_SCORE = 0.9;
 const MIN_DIGIT_COUNT = 8;
 
 /** Returns `word` as digits when it is a number with OCR errors, otherwise null. */
@@ -83,7 +85,7 @@ function findStackedRuns(page) {
         Math.abs(block.left - first.left) < first.height,
     );
     const groups = column.flatMap(block => block.text.split(' '));
-    return groups.length > 1 && rateLayout(groups) >= 0.9
+    return groups.length > 1 && rateLayout(groups) >= GROUPED_LAYOUT_SCORE
       ? [{groups, segments: column, isAlone: true}]
       : [];
   });
@@ -97,7 +99,7 @@ function rateLayout(groups) {
     return 1;
   }
   if (digitCount === 16 && lengths.every(length => length % 4 === 0)) {
-    return groups.length > 1 ? 0.9 : 0.7;
+    return groups.length > 1 ? GROUPED_LAYOUT_SCORE : 0.7;
   }
   if (digitCount >= 14 && digitCount <= 19) {
     return digitCount <= 17 || lengths.includes(4) ? 0.55 : 0.35;

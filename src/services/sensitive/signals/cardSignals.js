@@ -9,7 +9,7 @@ import {
   RECEIPT_PHRASES,
   SECURITY_CODE_PATTERN,
 } from '../vocabulary/cardPhrases';
-import {findCardNumbers} from './cardNumbers';
+import {findCardNumbers, GROUPED_LAYOUT_SCORE} from './cardNumbers';
 
 const countCardPhrases = createPhraseCounter(CARD_PHRASES);
 const countExpiryPhrases = createPhraseCounter(CARD_EXPIRY_PHRASES);
@@ -70,7 +70,15 @@ export function measureCardSignals(page) {
   const hasCodeAfterLastGroup = page.rowTexts.some(text =>
     /(?:^| )\d{4} \d{3}$/.test(text),
   );
+  const receiptWords = scaleToUnit(countReceiptPhrases(page.letters), 0, 3);
   const cardBrand = Number(CARD_BRAND_PATTERN.test(page.foldedText));
+  // Co-branded payment cards carry loyalty wording too.
+  const otherNumberWords = cardBrand
+    ? 0
+    : scaleToUnit(countOtherNumberPhrases(page.letters), 0, 2);
+  const manyNumbers = scaleToUnit(numberRowCount, 2, 5);
+  const hasOtherExplanation = receiptWords + otherNumberWords + manyNumbers > 0;
+
   const expiryDate = Number(
     page.segments.some(segment => EXPIRY_PATTERN.test(segment.folded)),
   );
@@ -81,6 +89,9 @@ export function measureCardSignals(page) {
   return {
     ...measureNumber(page, numbers[0]),
     numberWithBrand: cardBrand * (numbers[0]?.layoutScore ?? 0),
+    unexplainedNumber: Number(
+      numbers[0]?.layoutScore >= GROUPED_LAYOUT_SCORE && !hasOtherExplanation,
+    ),
     expiryDate,
     expiryWithBrand: cardBrand * expiryDate,
     expiryLabel: Number(countExpiryPhrases(page.labelLetters) > 0),
@@ -93,8 +104,8 @@ export function measureCardSignals(page) {
         (hasCodeAfterLastGroup && numbers.length > 0),
     ),
     maskedNumber: Number(MASKED_NUMBER_PATTERN.test(page.foldedText)),
-    receiptWords: scaleToUnit(countReceiptPhrases(page.letters), 0, 3),
-    otherNumberWords: scaleToUnit(countOtherNumberPhrases(page.letters), 0, 2),
-    manyNumbers: scaleToUnit(numberRowCount, 2, 5),
+    receiptWords,
+    otherNumberWords,
+    manyNumbers,
   };
 }

@@ -49,7 +49,9 @@ export function classifyValue(text) {
   ) {
     return null;
   }
-  const isGroupedKey = /^(?:[a-z\d]{4,5}[ -]){2,}[a-z\d]{2,5}$/.test(value);
+  const isGroupedKey =
+    /^(?:[a-z\d]{4,5}[ -]){2,}[a-z\d]{2,5}$/.test(value) &&
+    !/[a-z]{4} [a-z]{4}/.test(value);
   // OCR often puts one space into a password.
   const isSingleToken =
     words.length === 1 || (words.length === 2 && !isInterfaceWord(words[0]));

@@ -1,8 +1,13 @@
-import {ACTION_PATTERN, CONNECTOR_PATTERN} from '../vocabulary/passwordPhrases';
+import {
+  ACTION_PATTERN,
+  CONNECTOR_PATTERN,
+  WIFI_PATTERN,
+} from '../vocabulary/passwordPhrases';
 import {classifyValue} from './classifyValue';
 
 const MAX_LABEL_COUNT = 12;
-const MAX_FAINT_CONTRAST_RATIO = 0.65;
+const MAX_SIGN_SEGMENT_COUNT = 6;
+const MAX_PLACEHOLDER_CONTRAST_RATIO = 0.65;
 // Buttons and menu entries are capitalized words, and "password sharing" is a topic.
 const CAPTION_PATTERN = /^[A-Z][a-z]+(?: |$)|^[A-Z ]+$/;
 const TOPIC_PATTERN = /(?:ing|ed|ions?|ments?|ity|less)$/;
@@ -41,24 +46,30 @@ function classifyInlineValue(text, connector, hasColon) {
   return isAlphabetic(firstWordKind) ? null : firstWordKind;
 }
 
+/** Tells a password of letters alone from a button, a menu entry or the faint placeholder of an empty field. */
+function isInterfaceText(page, label, neighbor, hasColon) {
+  const isWifiSign =
+    page.segments.length <= MAX_SIGN_SEGMENT_COUNT &&
+    WIFI_PATTERN.test(page.foldedText);
+  const isCaption =
+    !hasColon && !isWifiSign && CAPTION_PATTERN.test(neighbor.text);
+  const isPlaceholder =
+    neighbor.rowIndex !== label.rowIndex &&
+    neighbor.contrast < MAX_PLACEHOLDER_CONTRAST_RATIO * label.contrast;
+  return isCaption || isPlaceholder;
+}
+
 function readNeighborValue(page, label, hasColon) {
   for (const neighbor of [
     findRightNeighbor(page, label),
     findLowerNeighbor(page, label),
   ].filter(Boolean)) {
     const kind = classifyValue(neighbor.text.replace(/^[:=] ?/, ''));
-    const isBesideColon = hasColon && neighbor.rowIndex === label.rowIndex;
     if (
       kind &&
-      (isBesideColon ||
-        !isAlphabetic(kind) ||
-        !CAPTION_PATTERN.test(neighbor.text))
+      !(isAlphabetic(kind) && isInterfaceText(page, label, neighbor, hasColon))
     ) {
-      return {
-        kind,
-        hasSeparator: hasColon,
-        isFaint: neighbor.contrast < MAX_FAINT_CONTRAST_RATIO * label.contrast,
-      };
+      return {kind, hasSeparator: hasColon};
     }
   }
   return null;
@@ -76,9 +87,7 @@ function readLabeledValue(page, label, match) {
   const inlineText = remainder.replace(/^[\s:=-]+/, '');
   if (inlineText.length > 1) {
     const kind = classifyInlineValue(inlineText, connector, hasColon);
-    return (
-      kind && {kind, hasSeparator: hasColon || connector !== '', isFaint: false}
-    );
+    return kind && {kind, hasSeparator: hasColon || connector !== ''};
   }
   // A sentence that happens to end in "password" labels nothing.
   const endsSentence =
@@ -90,7 +99,7 @@ function readLabeledValue(page, label, match) {
 
 /**
  * Finds the values that follow a label matching `labelPattern`: in its segment, to its right or below it.
- * Returns `{kind, hasSeparator, isFaint}` for each, never the value. Placeholder text is faint.
+ * Returns `{kind, hasSeparator}` for each, never the value.
  */
 export function findLabeledValues(page, labelPattern) {
   return page.segments

@@ -48,9 +48,6 @@ export function measurePasswordSignals(page) {
     ),
     passwordValue: Number(hasValue),
     separatedPasswordValue: Number(values.some(value => value.hasSeparator)),
-    faintPasswordValue: Number(
-      hasValue && values.every(value => value.isFaint),
-    ),
     wifiCredentials: Number(hasValue && WIFI_PATTERN.test(page.foldedText)),
     accountCredentials: Number(
       hasValue && ACCOUNT_PATTERN.test(page.foldedText),

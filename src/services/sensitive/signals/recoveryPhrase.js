@@ -70,20 +70,24 @@ export function measureRecoveryPhrase(page) {
     0.5,
     0.8,
   );
-  const seedWordRun = scaleToUnit(measureLongestRun(page), 6, 12);
+  const longestRun = measureLongestRun(page);
+  const seedWordRun = scaleToUnit(longestRun, 6, 12);
   const seedWordList = purity * scaleToUnit(countDistinct(seedEntries), 4, 11);
   const lowerCaseEntries = entries.filter(entry => entry.isLowerCase);
   const hasTitle = countRecoveryTitles(page.letters) > 0;
+  const countNumbered = selection =>
+    countDistinct(selection.filter(entry => entry.isNumbered));
+  // Other wordlists are recognized by the title and the numbering alone.
+  const foreignPhrase = hasTitle
+    ? scaleToUnit(countNumbered(lowerCaseEntries), 7, 11)
+    : 0;
   return {
     seedWordRun,
-    seedWordList,
-    numberedSeedWords:
-      purity *
-      scaleToUnit(
-        countDistinct(seedEntries.filter(entry => entry.isNumbered)),
-        2,
-        8,
-      ),
+    seedWordSet: Math.max(seedWordList, scaleToUnit(longestRun, 9, 12)),
+    numberedSeedWords: Math.max(
+      purity * scaleToUnit(countNumbered(seedEntries), 2, 7),
+      foreignPhrase,
+    ),
     titledWordList: hasTitle
       ? Math.max(
           seedWordRun,

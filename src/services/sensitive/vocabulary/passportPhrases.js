@@ -33,7 +33,7 @@ export const PASSPORT_FIELDS = {
 export const STATE_TITLES = `republic, république, republik, repubblica, rzeczpospolita, cumhuriyeti, kingdom, koninkrijk,
   reino de, united states, federation, european union, unión europea, cộng hòa, 共和国`;
 
-export const OTHER_DOCUMENT_PHRASES = `boarding, flight, departure, passenger, booking, check-in, itinerary, embarque,
+export const OTHER_DOCUMENT_PHRASES = `boarding, flight, departure, passenger, booking, reservation, appointment, check-in, itinerary, embarque,
   bordkarte, imbarco, instapkaart, 登机, 航班, application, applicant, please, requirements, antrag, solicitud, formulaire,
   申请, driving licence, driver license, driver's license, permis de conduire, führerschein, 驾驶证, curriculum vitae,
   education, experience, patient, certificate, insurance, employee, student`;

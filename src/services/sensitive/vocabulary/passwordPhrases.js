@@ -5,7 +5,7 @@ const PASSWORD_LABELS = [
   'pass ?(?:phrase|code|key)',
   '\\b(?:passwd|pwd|pw|psk|pass(?= ?[:=]))',
   '(?:wi-?fi|wlan|wireless|network|security|wpa\\S{0,6}|wep|pre-?shared|encryption|secret|private|api|recovery) ?key',
-  '\\bkey(?= ?:)',
+  '\\bkey(?= ?: ?\\S*\\d)',
   '(?:wi-?fi|wlan)[ -]?code',
   'contrase[a-z]{1,2}a',
   '\\bclave(?: de (?:red|acceso|seguridad))?',
