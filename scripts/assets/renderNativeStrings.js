@@ -11,16 +11,14 @@ export const USAGE_DESCRIPTIONS = {
   NSPhotoLibraryUsageDescription: 'photoLibraryUsage',
 };
 
-/** Returns the `native` section of each language file that has one, by BCP 47 tag. */
+/** Returns the `native` section of each language file, by BCP 47 tag. */
 export function readNativeStrings() {
-  const entries = LANGUAGES.map(({code}) => {
-    const translation = require(`../../src/languages/${code}`);
-    return [
+  return Object.fromEntries(
+    LANGUAGES.map(({code}) => [
       code === 'zh' ? 'zh-Hans' : code,
-      (translation.default ?? translation).native,
-    ];
-  }).filter(([, strings]) => strings);
-  return Object.fromEntries(entries);
+      require(`../../src/languages/${code}.json`).native,
+    ]),
+  );
 }
 
 const escapeAndroidString = text =>

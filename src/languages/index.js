@@ -4,7 +4,7 @@ export const LANGUAGES = [
     code: 'en',
     name: 'English',
     script: 'latin',
-    loadStrings: () => import('./en'),
+    loadStrings: () => import('./en.json'),
   },
   {
     code: 'id',

@@ -25,7 +25,7 @@ export default {
         text: 'total',
         noMatch: 'zorblat',
         completions: 'b',
-        packPrompt: '海',
+        packPrompt: 'море',
       })) {
         await searchFor(app, query);
         await capture(name);
@@ -49,7 +49,7 @@ export default {
   translated: {
     async run({app, t, capture, navigate}) {
       await openSearch(navigate);
-      await searchFor(app, '산');
+      await searchFor(app, 'горы');
       await app
         .getByRole('button', {name: t('packs.downloadSize', {size: ''}).trim()})
         .click();

@@ -19,7 +19,7 @@ export default function SearchResults({query, mode, onChangeQuery}) {
   function renderResult(result) {
     const notices = (
       <>
-        {mode !== 'text' && (
+        {result.unknownWords.length > 0 && (
           <Completions query={result.query} onSelect={onChangeQuery} />
         )}
         <SearchNotices result={result} />

@@ -52,6 +52,8 @@ export function createIndexingService(services) {
     INDEX_EVENT_INTERVAL_MS,
   );
 
+  const listAvailableStages = () =>
+    allStages.filter(stage => stage.getModelVersion() !== null);
   const isWaitingForCharger = () =>
     settings.getSettings().chargeOnlyIndexing && !isCharging;
   const isBackgroundTimeOver = () =>
@@ -154,9 +156,7 @@ export function createIndexingService(services) {
     isRunOutdated = false;
     try {
       await packs.verifyInstalledPacks();
-      const stages = allStages.filter(
-        stage => stage.getModelVersion() !== null,
-      );
+      const stages = listAvailableStages();
       await resetOutdatedStages(stages, isForced);
       isCharging = await platform.power.isCharging();
       // Grouping needs the scan's measurements; the end of the scan requests another run.
@@ -188,6 +188,11 @@ export function createIndexingService(services) {
     });
 
   return {
+    async load() {
+      isCharging = await platform.power.isCharging();
+      await publishRestingStatus(listAvailableStages());
+    },
+
     async start() {
       isStopped = false;
       subscriptions.add(
