@@ -62,16 +62,9 @@ function buildArguments(
       '-tag:v',
       'hvc1',
     ],
-    [
-      '-b:v',
-      videoBitrate,
-      '-maxrate',
-      videoBitrate * 2,
-      '-bufsize',
-      videoBitrate * 2,
-      '-fps_mode',
-      'passthrough',
-    ],
+    // Half a second of buffer holds a short clip close to videoBitrate.
+    ['-b:v', videoBitrate, '-maxrate', videoBitrate],
+    ['-bufsize', Math.round(videoBitrate / 2), '-fps_mode', 'passthrough'],
     [
       '-movflags',
       'use_metadata_tags+write_colr',

@@ -22,66 +22,60 @@ const IS_UNPROCESSED = `NOT EXISTS (SELECT 1 FROM compressionJobs WHERE resultAs
       AND (job.status != 'done' OR EXISTS (SELECT 1 FROM mediaItems WHERE assetId = job.resultAssetId))
   )`;
 
-function buildCandidateQuery(kind, rules) {
-  return {
-    sql: `SELECT m.*, CAST(max(m.bytes * ?, ${PIXEL_COUNT_BY_KIND[kind]} * ?) AS INTEGER) AS estimatedBytes
-      FROM mediaItems AS m
-      WHERE m.bytes BETWEEN ? AND ? AND m.width * m.height BETWEEN 1 AND ? AND estimatedBytes <= m.bytes * ?
-        AND m.isCloudOnly = 0 AND m.isDeletable = 1 AND ${CONDITION_BY_KIND[kind]} AND ${IS_UNPROCESSED}`,
-    params: [
-      rules.resultRatio,
-      rules.minResultBytesPerPixel,
-      rules.minBytes,
-      rules.maxBytes,
-      rules.maxPixelCount,
-      rules.maxResultRatio,
-    ],
-  };
-}
-
 /** Finds the items worth compressing. A candidate is a MediaItem with `estimatedBytes`. */
 export function createCompressionCandidateRepository(database, rulesByKind) {
   async function queryCandidates(
     kind,
-    columns,
-    clauses = '',
-    clauseParams = [],
+    {columns = '*', indexHint = '', clauses = '', params = []},
   ) {
-    const {sql, params} = buildCandidateQuery(kind, rulesByKind[kind]);
+    const rules = rulesByKind[kind];
     const {rows} = await database.execute(
-      `SELECT ${columns} FROM (${sql}) ${clauses}`,
-      [...params, ...clauseParams],
+      `SELECT ${columns} FROM (
+        SELECT m.*, CAST(max(m.bytes * ?, ${PIXEL_COUNT_BY_KIND[kind]} * ?) AS INTEGER) AS estimatedBytes
+        FROM mediaItems AS m ${indexHint}
+        WHERE m.bytes BETWEEN ? AND ? AND m.width * m.height BETWEEN 1 AND ? AND estimatedBytes <= m.bytes * ?
+          AND m.isCloudOnly = 0 AND m.isDeletable = 1 AND ${CONDITION_BY_KIND[kind]} AND ${IS_UNPROCESSED}
+      ) ${clauses}`,
+      [
+        rules.resultRatio,
+        rules.minResultBytesPerPixel,
+        rules.minBytes,
+        rules.maxBytes,
+        rules.maxPixelCount,
+        rules.maxResultRatio,
+        ...params,
+      ],
     );
     return rows;
   }
 
   return {
     async getTotals(kind) {
-      const [totals] = await queryCandidates(
-        kind,
-        'COUNT(*) AS count, TOTAL(bytes - estimatedBytes) AS savingBytes',
-      );
+      const [totals] = await queryCandidates(kind, {
+        columns:
+          'COUNT(*) AS count, TOTAL(bytes - estimatedBytes) AS savingBytes',
+        // Most rows can match, and reading them in table order is faster than in size order.
+        indexHint: 'NOT INDEXED',
+      });
       return totals;
     },
 
-    /** Lists candidates, largest saving first. */
+    /** Lists candidates, largest first. */
     async listCandidates(kind, limit) {
-      const rows = await queryCandidates(
-        kind,
-        '*',
-        'ORDER BY bytes - estimatedBytes DESC, mediaId LIMIT ?',
-        [limit],
-      );
+      const rows = await queryCandidates(kind, {
+        clauses: 'ORDER BY bytes DESC LIMIT ?',
+        params: [limit],
+      });
       return rows.map(toMediaItem);
     },
 
-    /** Returns those of `assetIds` that are candidates, largest saving first. */
+    /** Returns those of `assetIds` that are candidates, largest first. */
     async filterCandidates(kind, assetIds) {
-      const clauses =
-        'WHERE assetId IN (SELECT value FROM json_each(?)) ORDER BY bytes - estimatedBytes DESC, mediaId';
-      const rows = await queryCandidates(kind, '*', clauses, [
-        JSON.stringify(assetIds),
-      ]);
+      const rows = await queryCandidates(kind, {
+        clauses:
+          'WHERE assetId IN (SELECT value FROM json_each(?)) ORDER BY bytes DESC',
+        params: [JSON.stringify(assetIds)],
+      });
       return rows.map(toMediaItem);
     },
   };

@@ -19,4 +19,5 @@ export default [
   )`,
   'CREATE INDEX compressionJobsByBatch ON compressionJobs (kind, isArchived, status)',
   'CREATE INDEX compressionJobsByResult ON compressionJobs (resultAssetId)',
+  "CREATE INDEX jpegsByBytes ON mediaItems (bytes) WHERE mimeType = 'image/jpeg'",
 ];

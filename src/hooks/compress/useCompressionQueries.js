@@ -3,7 +3,7 @@ import {useServiceEvents} from '../useServiceEvents';
 import {useServiceQuery} from '../useServiceQuery';
 import {useServices} from '../useServices';
 
-const REFRESH_EVENTS = ['compressionChanged', 'libraryChanged'];
+const REFRESH_EVENTS = ['compressionChanged'];
 
 export function useCompressionSummary(kind) {
   return useServiceQuery(

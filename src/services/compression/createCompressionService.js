@@ -1,4 +1,4 @@
-import {keyBy} from 'es-toolkit';
+import {keyBy, throttle} from 'es-toolkit';
 import {createCompressionCandidateRepository} from '../../database/compressionCandidateRepository';
 import {createCompressionJobRepository} from '../../database/compressionJobRepository';
 import {CANDIDATE_RULES, MAX_BATCH_SIZE} from './compressionPolicy';
@@ -8,6 +8,8 @@ import {FailureReason} from './jobErrors';
 import {getBatchPhase, summarizeBatch} from './summarizeBatch';
 
 const PREVIEW_ITEM_COUNT = 4;
+// A listing changes the library once per page, and each refresh totals the whole library.
+const LIBRARY_REFRESH_INTERVAL_MS = 2000;
 
 /** Compresses videos and photos. `kind` is 'video' or 'photo', and each kind has one batch of jobs at a time. */
 export function createCompressionService({
@@ -36,6 +38,8 @@ export function createCompressionService({
     video: createJobQueue('video', queueDependencies),
     photo: createJobQueue('photo', queueDependencies),
   };
+  const emitChange = () => events.emit('compressionChanged');
+  const emitThrottledChange = throttle(emitChange, LIBRARY_REFRESH_INTERVAL_MS);
 
   async function isKindSupported(kind) {
     return (
@@ -44,12 +48,19 @@ export function createCompressionService({
     );
   }
 
+  /** Returns the batch's phase and counts and, with no batch open, the candidates' totals and first items. */
   async function getSummary(kind) {
     const counts = await jobRepository.getBatchCounts(kind);
-    return {
-      ...(await candidateRepository.getTotals(kind)),
+    const phase = getBatchPhase({
       ...counts,
-      phase: getBatchPhase({...counts, isRunning: queues[kind].isRunning()}),
+      isRunning: queues[kind].isRunning(),
+    });
+    if (phase !== 'idle') {
+      return {phase, ...counts};
+    }
+    return {
+      phase,
+      ...(await candidateRepository.getTotals(kind)),
       isSupported: await isKindSupported(kind),
       previewItems: await candidateRepository.listCandidates(
         kind,
@@ -82,7 +93,7 @@ export function createCompressionService({
       await candidateRepository.filterCandidates(kind, assetIds),
       keepOriginal,
     );
-    events.emit('compressionChanged');
+    emitChange();
   }
 
   /** Runs the queued jobs. Resolves to false when the queue was cancelled or paused. */
@@ -126,18 +137,18 @@ export function createCompressionService({
         await trash.trashItems(assetIds, {kind: 'compress'});
       }
     } finally {
-      events.emit('compressionChanged');
+      emitChange();
     }
   }
 
   async function keepOriginals(kind) {
     await jobRepository.keepOriginals(kind);
-    events.emit('compressionChanged');
+    emitChange();
   }
 
   async function closeBatch(kind) {
     await jobRepository.archiveFinished(kind);
-    events.emit('compressionChanged');
+    emitChange();
   }
 
   return {
@@ -155,10 +166,18 @@ export function createCompressionService({
     trashOriginals,
     keepOriginals,
     closeBatch,
-    start: () =>
-      Promise.all(
+
+    async start() {
+      events.on('libraryChanged', emitThrottledChange);
+      await Promise.all(
         Object.values(queues).map(queue => queue.removeTemporaryFiles()),
-      ),
-    stop: () => Promise.all(Object.values(queues).map(queue => queue.pause())),
+      );
+    },
+
+    async stop() {
+      events.off('libraryChanged', emitThrottledChange);
+      emitThrottledChange.cancel();
+      await Promise.all(Object.values(queues).map(queue => queue.pause()));
+    },
   };
 }

@@ -29,7 +29,7 @@ async function createVideoApp(transcoderOptions) {
   return app;
 }
 
-test('lists videos by saving, each estimated at a third of its size', async () => {
+test('lists videos by size, each estimated at a third of its size', async () => {
   const candidates = await listCandidates('video', [
     {...VIDEO, bytes: 150e6},
     VIDEO,
