@@ -44,7 +44,7 @@ function parseGrammar(lines) {
 
 /**
  * Compiles a table's source, whose format docs/languages.md describes. `index`
- * maps a folded phrase without spaces to its `[accents, english]` readings in
+ * maps a folded phrase to its `[accents, english]` readings in
  * source order; a filler's English is empty.
  */
 export function compileTable(source) {
@@ -56,7 +56,7 @@ export function compileTable(source) {
   )) {
     for (const phrase of values) {
       const phraseKey = splitUnits(phrase)
-        .map(unit => unit.key)
+        .map(unit => unit.key + unit.separator)
         .join('');
       index.set(phraseKey, [
         ...(index.get(phraseKey) ?? []),

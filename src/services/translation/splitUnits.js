@@ -26,6 +26,9 @@ const UNIT_PATTERN = new RegExp(
 );
 const UNSPACED_PATTERN = new RegExp(`^[${UNSPACED_CHARACTERS}]`);
 
+// Korean compounds are typed with or without a space.
+const HANGUL_PATTERN = /^[\uac00-\ud7af]/;
+
 /** Removes the differences that typing introduces: case, accents, and katakana against hiragana. */
 export function foldText(text) {
   return text
@@ -52,7 +55,7 @@ export function extractAccents(text) {
     .join('');
 }
 
-/** Splits `text` into `{text, key, isUnspaced}` units, where `key` is the folded text. */
+/** Splits `text` into units. A phrase's index key is the folded `key` and the `separator` of each unit. */
 export function splitUnits(text) {
   const normalizedText = text
     .normalize('NFKC')
@@ -61,5 +64,7 @@ export function splitUnits(text) {
     text: unit,
     key: foldText(unit),
     isUnspaced: UNSPACED_PATTERN.test(unit),
+    separator:
+      UNSPACED_PATTERN.test(unit) || HANGUL_PATTERN.test(unit) ? '' : ' ',
   }));
 }

@@ -26,7 +26,9 @@ function matchPhrase(table, units) {
   const keys = units.reduce(
     (starts, unit) =>
       starts.flatMap(start =>
-        (canInflect ? unit.baseForms : [unit.key]).map(form => start + form),
+        (canInflect ? unit.baseForms : [unit.key]).map(
+          form => start + form + unit.separator,
+        ),
       ),
     [''],
   );

@@ -92,3 +92,18 @@ test('keeps a year beside its counter word', () => {
     '2024 sea',
   );
 });
+
+test('does not join two words into a third', () => {
+  expect(
+    translate(
+      ['@fillers: da', 'salad: salada', 'living room: sala'],
+      'sala da',
+    ),
+  ).toBe('living room');
+});
+
+test('matches a Korean compound typed with a space', () => {
+  expect(translate(['teddy bear: 곰인형', 'bear: 곰'], '곰 인형')).toBe(
+    'teddy bear',
+  );
+});
