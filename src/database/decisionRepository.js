@@ -2,15 +2,23 @@ import {buildCategorySource, IS_KEPT, LOCAL_BYTES} from './cleanupPredicates';
 import {selectEntries} from './selectEntries';
 
 const REQUESTED_IDS = '(SELECT value FROM json_each(?))';
+// SQLite's date functions return NULL beyond the year 9999.
+const MAX_SQLITE_TIME = Date.UTC(9999, 0);
 const MONTH_PATTERN = /^\d{4}-\d{2}$/;
 
 /** A deck is a category or a local calendar month such as '2026-05'. */
 const isMonthDeck = deckId => MONTH_PATTERN.test(deckId);
 
+const buildMonthStart = (monthExpression, monthOffset = 0) =>
+  `strftime('%s', ${monthExpression} || '-01', '+${monthOffset} month', 'utc') * 1000`;
+
+const NEWEST_MONTH =
+  "strftime('%Y-%m', newest.takenAt / 1000.0, 'unixepoch', 'localtime')";
+const NEWEST_MONTH_START = buildMonthStart(NEWEST_MONTH);
+
 function buildMonthSource(month) {
-  const toTime = offset =>
-    `strftime('%s', '${month}-01', '${offset} month', 'utc') * 1000`;
-  return `mediaItems AS item WHERE item.isDeletable AND item.takenAt >= ${toTime('+0')} AND item.takenAt < ${toTime('+1')}`;
+  return `mediaItems AS item WHERE item.isDeletable
+    AND item.takenAt >= ${buildMonthStart(`'${month}'`)} AND item.takenAt < ${buildMonthStart(`'${month}'`, 1)}`;
 }
 
 const DELETE_ORPHANED_SWIPES = {
@@ -122,18 +130,23 @@ export function createDecisionRepository(database) {
 
     /** Lists the months that have items, newest first. The cover is the newest item that is neither a screenshot nor sensitive. */
     async listMonths() {
+      // Stepping through the takenAt index converts one time per month to local time, not one per item.
       const {rows} = await database.execute(
-        `SELECT month, COUNT(*) AS itemCount, SUM(bytes) AS bytes, SUM(isKept) AS keptCount,
-           SUM(NOT isKept AND EXISTS (
-             SELECT 1 FROM swipes WHERE swipes.assetId = dated.assetId AND deckId = month
-           )) AS markedCount,
-           MAX(iif(isScreenshot OR mediaId IN (SELECT mediaId FROM sensitiveFlags), 0, takenAt)) AS coverTakenAt, assetId AS coverAssetId
-         FROM (
-           SELECT strftime('%Y-%m', takenAt / 1000, 'unixepoch', 'localtime') AS month,
-             mediaId, assetId, takenAt, isScreenshot, ${LOCAL_BYTES} AS bytes, ${IS_KEPT} AS isKept
-           FROM mediaItems AS item WHERE isDeletable
-         ) AS dated
-         WHERE month IS NOT NULL GROUP BY month ORDER BY month DESC`,
+        `WITH RECURSIVE newest(takenAt) AS (
+           SELECT MAX(takenAt) FROM mediaItems WHERE takenAt < ${MAX_SQLITE_TIME}
+           UNION ALL
+           SELECT (SELECT MAX(takenAt) FROM mediaItems WHERE takenAt < min(newest.takenAt, ${NEWEST_MONTH_START}))
+           FROM newest WHERE takenAt IS NOT NULL
+         ), months AS MATERIALIZED (
+           SELECT ${NEWEST_MONTH} AS month, ${NEWEST_MONTH_START} AS startsAt, takenAt AS endsAt
+           FROM newest
+         )
+         SELECT month, startsAt, COUNT(*) AS itemCount, SUM(${LOCAL_BYTES}) AS bytes, SUM(${IS_KEPT}) AS keptCount,
+           (SELECT COUNT(*) FROM swipes CROSS JOIN mediaItems USING (assetId) WHERE deckId = month AND decision = 'trash') AS markedCount,
+           MAX(iif(isScreenshot OR mediaId IN (SELECT mediaId FROM sensitiveFlags), 0, takenAt)) AS coverTakenAt,
+           assetId AS coverAssetId
+         FROM months CROSS JOIN mediaItems AS item ON takenAt BETWEEN startsAt AND endsAt
+         WHERE isDeletable GROUP BY startsAt ORDER BY startsAt DESC`,
       );
       return rows;
     },

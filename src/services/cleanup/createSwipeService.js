@@ -1,4 +1,3 @@
-import {parseISO} from 'date-fns/parseISO';
 import {createDecisionRepository} from '../../database/decisionRepository';
 
 /** Stores swipe reviews. A `deckId` is a category or a month such as '2026-05'. */
@@ -40,7 +39,7 @@ export function createSwipeService({platform, database, events, library}) {
       const itemsById = new Map(coverItems.map(item => [item.assetId, item]));
       return months.map(totals => ({
         month: totals.month,
-        startsAt: parseISO(totals.month).getTime(),
+        startsAt: totals.startsAt,
         itemCount: totals.itemCount,
         bytes: totals.bytes,
         swipedCount: totals.keptCount + totals.markedCount,

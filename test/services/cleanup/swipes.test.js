@@ -98,3 +98,12 @@ test('offers a whole month again after a reset', async () => {
   await app.services.swipe.resetMonth('2024-05');
   expect(await app.services.swipe.loadDeck('2024-05')).toHaveLength(3);
 });
+
+test('lists the other months when one item has an impossible date', async () => {
+  const app = await createListedApp({
+    assets: [...createScreenshots([MB]), {fileName: 'bad.jpg', takenAt: 1e15}],
+  });
+  expect(await app.services.swipe.listMonths()).toMatchObject([
+    {month: '2024-05'},
+  ]);
+});
