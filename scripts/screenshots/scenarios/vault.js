@@ -1,4 +1,4 @@
-import {maxBy} from 'es-toolkit';
+import {minBy} from 'es-toolkit';
 
 const PRO = {isPro: true};
 
@@ -30,6 +30,21 @@ async function setUpVault(context) {
   await pressButton(app, t('common.continue'));
   await app.getByText(t('vault.setup.codeSaved')).click();
   await createVault(context);
+}
+
+async function startMove(context, selectItems) {
+  await setUpVault(context);
+  const items = await context.callService('library.listItems', {
+    limit: 200,
+    offset: 0,
+  });
+  const assetIds = selectItems(items).map(item => item.assetId);
+  await context.navigate('VaultMove', {assetIds});
+}
+
+function selectSmallestVideo(items) {
+  const videos = items.filter(item => item.type === 'video');
+  return [minBy(videos, video => video.bytes)];
 }
 
 async function selectTiles(app, tileCount) {
@@ -154,16 +169,9 @@ export default {
   vaultVideo: {
     options: PRO,
     async run(context) {
-      const {app, controls, t, capture, callService, navigate} = context;
-      await setUpVault(context);
-      const items = await callService('library.listItems', {
-        limit: 200,
-        offset: 0,
-      });
-      await navigate('VaultMove', {
-        assetIds: [maxBy(items, item => item.bytes).assetId],
-      });
-      await app.getByText(/^[2-9]\d\D?%$/).waitFor();
+      const {app, controls, t, capture} = context;
+      await startMove(context, selectSmallestVideo);
+      await waitForText(app, t('vault.move.running'));
       await capture('moving');
       await answerDialog(controls, 'trash');
       await pressButton(app, t('common.done'));
@@ -180,13 +188,8 @@ export default {
   vaultDamaged: {
     options: PRO,
     async run(context) {
-      const {app, controls, t, capture, callService, navigate} = context;
-      await setUpVault(context);
-      const items = await callService('library.listItems', {
-        limit: 4,
-        offset: 0,
-      });
-      await navigate('VaultMove', {assetIds: items.map(item => item.assetId)});
+      const {app, controls, t, capture} = context;
+      await startMove(context, items => items.slice(0, 4));
       await answerDialog(controls, 'trash');
       await pressButton(app, t('common.done'));
       await pressButton(app, t('vault.lock'));

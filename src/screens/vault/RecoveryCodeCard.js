@@ -35,7 +35,7 @@ export default function RecoveryCodeCard({recoveryCode, style}) {
               color="keep"
               script="latin"
               isCentered
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={1}
               style={styles.row}>
               {groups.join('-')}
             </AppText>

@@ -57,7 +57,7 @@ function Viewer({itemId}) {
           <ScreenHeader
             title={item.fileName ? formatDate(item.takenAt) : t('tabs.Vault')}
             subtitle={
-              item.fileName && `${item.fileName} · ${formatBytes(item.bytes)}`
+              item.fileName && `${formatBytes(item.bytes)} · ${item.fileName}`
             }
           />
           {item.isDamaged ? (
