@@ -1,5 +1,6 @@
 import mitt from 'mitt';
 import {openDatabase} from '../database/openDatabase';
+import {ErrorCode} from '../utils/errors';
 import {createAccessService} from './access/createAccessService';
 import {createEntitlementService} from './billing/createEntitlementService';
 import {createCleanupService} from './cleanup/createCleanupService';
@@ -69,9 +70,18 @@ export async function createServices(platform) {
     services[name] = SERVICE_FACTORIES[name]({...services});
   }
 
+  /** Rejects with the first failure only after every service was called, so that one cannot disable the rest. */
   async function callLifecycleMethod(methodName, serviceNames = SERVICE_NAMES) {
+    const errors = [];
     for (const name of serviceNames) {
-      await services[name][methodName]?.();
+      try {
+        await services[name][methodName]?.();
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 
@@ -95,7 +105,14 @@ export async function createServices(platform) {
     return startup;
   }
 
-  await callLifecycleMethod('load');
+  // Corruption that the first reads find is handled like corruption at opening.
+  await callLifecycleMethod('load').catch(async error => {
+    if (error.code !== ErrorCode.DATABASE_CORRUPT) {
+      throw error;
+    }
+    await database.reset();
+    await callLifecycleMethod('load');
+  });
 
   return {
     ...services,
@@ -103,7 +120,7 @@ export async function createServices(platform) {
 
     async runBackgroundTask(limit) {
       services.indexing.setBackgroundLimit(limit);
-      await start();
+      await Promise.allSettled([start()]);
       await runBackgroundTask(services, limit);
     },
 

@@ -40,6 +40,7 @@ export function createIndexingService(services) {
   let isCharging = false;
   let isStopped = false;
   let isRebuildRequested = false;
+  let shouldRetryFailedItems = false;
   let isRunOutdated = false;
   let backgroundLimit = null;
 
@@ -158,6 +159,10 @@ export function createIndexingService(services) {
       await packs.verifyInstalledPacks();
       const stages = listAvailableStages();
       await resetOutdatedStages(stages, isForced);
+      if (shouldRetryFailedItems) {
+        await repository.retryFailedItems(MAX_ATTEMPT_COUNT);
+        shouldRetryFailedItems = false;
+      }
       isCharging = await platform.power.isCharging();
       // Grouping needs the scan's measurements; the end of the scan requests another run.
       if (!['listing', 'scanning'].includes(scan.getStatus().phase)) {
@@ -217,9 +222,9 @@ export function createIndexingService(services) {
           indexingTask.run();
         }),
       );
-      await repository.retryFailedItems(MAX_ATTEMPT_COUNT);
-      await scheduleBackgroundTask();
+      shouldRetryFailedItems = true;
       indexingTask.run();
+      await scheduleBackgroundTask();
     },
 
     async stop() {
