@@ -7,7 +7,7 @@ import {SIGNAL_CATALOG} from '../../../src/services/sensitive/signalCatalog';
 
 const SWEEP_COUNT = 300;
 // Spreads weight over redundant signals, so that a real document scores high when OCR loses some of them.
-const L2_PENALTY = 0.15;
+const L2_PENALTY = 1;
 
 /**
  * Fits L2-regularised logistic regression by coordinate descent. Each feature is `{values, sign}`, and its

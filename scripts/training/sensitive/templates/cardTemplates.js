@@ -185,22 +185,22 @@ export const CARD_TEMPLATES = [
   {
     name: 'card front',
     type: 'card',
-    count: 200,
+    count: 100,
     draw: random => drawFront(random, createCard(random)),
   },
-  {name: 'card back', type: 'card', count: 70, draw: drawBack},
-  {name: 'upright card', type: 'card', count: 30, draw: drawUprightCard},
+  {name: 'card back', type: 'card', count: 35, draw: drawBack},
+  {name: 'upright card', type: 'card', count: 15, draw: drawUprightCard},
   {
     name: 'card details',
     type: 'card',
-    count: 40,
+    count: 20,
     draw: random => drawCardDetails(random, createCard(random)),
   },
   {
     name: 'masked card details',
     type: null,
-    count: 40,
+    count: 20,
     draw: random => drawCardDetails(random, createMaskedCard(random)),
   },
-  {name: 'loyalty card', type: null, count: 80, draw: drawLoyaltyCard},
+  {name: 'loyalty card', type: null, count: 40, draw: drawLoyaltyCard},
 ];

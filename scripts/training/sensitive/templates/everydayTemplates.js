@@ -130,6 +130,46 @@ function drawNumberPage(random) {
   return drawPage(random, random.pickItem(['paper', 'screen']), createRows());
 }
 
+function drawTravelBooking(random) {
+  const pickDate = () => random.fillPattern('1#.0#.202#');
+  return drawPage(random, random.pickItem(['paper', 'screen']), [
+    {
+      text: random.pickItem([
+        'Booking confirmed',
+        'Your appointment',
+        'Itinerary',
+        'Hotel reservation',
+      ]),
+      isTitle: true,
+    },
+    [random.pickItem(['Surname', 'Guest', 'Passenger']), pickName(random)],
+    [random.pickItem(['Arrival', 'Check-in', 'Date']), pickDate()],
+    [random.pickItem(['Departure', 'Check-out', 'Date of issue']), pickDate()],
+    ['Reference', random.fillPattern('AA######')],
+    random.pickItem([
+      'Please bring your passport',
+      'Passport office, desk 4',
+      'Passport required',
+    ]),
+  ]);
+}
+
+function drawSignedLetter(random) {
+  return drawPage(random, 'paper', [
+    {
+      text: random.pickItem(['Sample Bank', 'Example Ltd', 'Musterbank']),
+      isTitle: true,
+    },
+    `${random.pickItem(['Ref.', 'Period', 'Page'])} ${random.fillPattern('0#/2#')}`,
+    ...random.pickItems(SENTENCES, 3),
+    random.pickItem([
+      'Authorized signature',
+      'Unterschrift',
+      'Firma autorizada',
+    ]),
+  ]);
+}
+
 const SENTENCES = [
   'A strong password is long and is never used for more than one account.',
   'Your passport must be valid for six months after the date of arrival.',
@@ -163,13 +203,15 @@ const SIGNS = [
 ];
 
 export const EVERYDAY_TEMPLATES = [
-  {name: 'receipt', type: null, count: 80, draw: drawReceipt},
-  {name: 'shipping label', type: null, count: 50, draw: drawShippingLabel},
-  {name: 'page of numbers', type: null, count: 80, draw: drawNumberPage},
+  {name: 'receipt', type: null, count: 40, draw: drawReceipt},
+  {name: 'travel booking', type: null, count: 15, draw: drawTravelBooking},
+  {name: 'signed letter', type: null, count: 10, draw: drawSignedLetter},
+  {name: 'shipping label', type: null, count: 25, draw: drawShippingLabel},
+  {name: 'page of numbers', type: null, count: 40, draw: drawNumberPage},
   {
     name: 'article',
     type: null,
-    count: 20,
+    count: 10,
     draw: random =>
       drawPage(
         random,
@@ -180,13 +222,13 @@ export const EVERYDAY_TEMPLATES = [
   {
     name: 'source code',
     type: null,
-    count: 15,
+    count: 10,
     draw: random => drawPage(random, 'screen', random.pickItems(CODE_LINES, 5)),
   },
   {
     name: 'sign',
     type: null,
-    count: 50,
+    count: 25,
     draw: random =>
       drawPage(
         random,

@@ -83,7 +83,7 @@ export function drawEverydayList(random) {
   const words = random.pickItem([
     'apple banana bread butter cheese coffee milk eggs rice onion tomato pasta salt sugar yogurt lemon garlic carrots soap tea',
     'passport charger towel jacket socks camera ticket wallet shoes hat book snacks glasses keys pillow shorts cable map',
-    'because friend school people again answer laugh thought enough island caught minute believe early busy listen write',
+    'because friends beautiful people their answer laugh thought enough island eighth minute different early sugar listened writing',
     'home search profile library music video photo games news sports weather maps camera clock files notes mail store',
   ]);
   const entries = random.pickItems(words.split(' '), random.getInteger(7, 14));

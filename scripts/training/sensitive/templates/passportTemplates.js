@@ -198,19 +198,19 @@ export const PASSPORT_TEMPLATES = [
   {
     name: 'passport page',
     type: 'passport',
-    count: 130,
+    count: 65,
     draw: random => drawPassport(random, {zoneLineCount: 2}),
   },
   {
     name: 'passport without zone',
     type: 'passport',
-    count: 90,
+    count: 45,
     draw: random => drawPassport(random, {zoneLineCount: 0}),
   },
   {
     name: 'passport, cropped',
     type: 'passport',
-    count: 60,
+    count: 30,
     draw: random =>
       drawPassport(random, {
         zoneLineCount: random.getInteger(1, 2),
@@ -220,9 +220,9 @@ export const PASSPORT_TEMPLATES = [
   {
     name: 'other identity card',
     type: null,
-    count: 40,
+    count: 20,
     draw: drawOtherIdentityCard,
   },
-  {name: 'blank travel form', type: null, count: 40, draw: drawBlankTravelForm},
-  {name: 'boarding pass', type: null, count: 40, draw: drawBoardingPass},
+  {name: 'blank travel form', type: null, count: 20, draw: drawBlankTravelForm},
+  {name: 'boarding pass', type: null, count: 20, draw: drawBoardingPass},
 ];

@@ -17,26 +17,26 @@ import {
 } from './listPages';
 
 export const PASSWORD_TEMPLATES = [
-  {name: 'credentials', type: 'password', count: 80, draw: drawCredentials},
-  {name: 'Wi-Fi card', type: 'password', count: 70, draw: drawWifiCard},
-  {name: 'router label', type: 'password', count: 40, draw: drawRouterLabel},
+  {name: 'credentials', type: 'password', count: 40, draw: drawCredentials},
+  {name: 'Wi-Fi card', type: 'password', count: 35, draw: drawWifiCard},
+  {name: 'router label', type: 'password', count: 20, draw: drawRouterLabel},
   {
     name: 'password in a chat',
     type: 'password',
-    count: 30,
+    count: 15,
     draw: drawPasswordChat,
   },
-  {name: 'PIN', type: 'password', count: 35, draw: drawPinNote},
+  {name: 'PIN', type: 'password', count: 15, draw: drawPinNote},
   {
     name: 'recovery phrase',
     type: 'password',
-    count: 90,
+    count: 45,
     draw: drawRecoveryPhrase,
   },
   {
     name: 'backup codes',
     type: 'password',
-    count: 35,
+    count: 15,
     draw: random =>
       drawCodeList(random, [
         'Backup codes',
@@ -50,7 +50,7 @@ export const PASSWORD_TEMPLATES = [
   {
     name: 'other code list',
     type: null,
-    count: 20,
+    count: 10,
     draw: random =>
       drawCodeList(random, [
         'Part numbers',
@@ -59,30 +59,30 @@ export const PASSWORD_TEMPLATES = [
         'Stock',
       ]),
   },
-  {name: 'empty login form', type: null, count: 90, draw: drawEmptyLoginForm},
+  {name: 'empty login form', type: null, count: 45, draw: drawEmptyLoginForm},
   {
     name: 'security settings',
     type: null,
-    count: 40,
+    count: 20,
     draw: drawSecuritySettings,
   },
   {
     name: 'empty recovery form',
     type: null,
-    count: 20,
+    count: 10,
     draw: drawEmptyRecoveryForm,
   },
-  {name: 'everyday list', type: null, count: 60, draw: drawEverydayList},
+  {name: 'everyday list', type: null, count: 30, draw: drawEverydayList},
   {
     name: 'chat without a secret',
     type: null,
-    count: 30,
+    count: 15,
     draw: drawHarmlessChat,
   },
   {
     name: 'device label without a key',
     type: null,
-    count: 20,
+    count: 10,
     draw: random => drawDeviceLabel(random, []),
   },
 ];
