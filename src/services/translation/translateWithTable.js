@@ -8,6 +8,8 @@ const MAX_INFLECTED_WORD_COUNT = 3;
 // Segmentation first leaves the fewest units unknown, then takes the longest phrases, then exact forms.
 const UNKNOWN_COST = 10;
 const INFLECTION_COST = 0.1;
+// Folding would join a hiragana particle and the first letter of the next word, as in とラ.
+const PARTICLE_BEFORE_KATAKANA_PATTERN = /^[\u3041-\u3096][\u30a1-\u30f6]$/;
 
 /** Picks among the entries that share a folded key, by the accents that were typed. */
 function findEnglishPhrase({index, grammar}, key, accents) {
@@ -21,7 +23,11 @@ function findEnglishPhrase({index, grammar}, key, accents) {
 }
 
 function matchPhrase(table, units) {
-  const accents = extractAccents(units.map(unit => unit.text).join(''));
+  const text = units.map(unit => unit.text).join('');
+  if (PARTICLE_BEFORE_KATAKANA_PATTERN.test(text)) {
+    return null;
+  }
+  const accents = extractAccents(text);
   const canInflect = units.length <= MAX_INFLECTED_WORD_COUNT;
   const keys = units.reduce(
     (starts, unit) =>
@@ -87,9 +93,9 @@ function rejectWordFragments(segments) {
         ? isKatakana(neighbor)
         : isSingleCharacter && !isKatakana(neighbor),
     );
-    return segment.english && isFragment
-      ? {...segment, english: null}
-      : segment;
+    const isWord =
+      segment.english || (segment.english === '' && isKatakana(segment));
+    return isWord && isFragment ? {...segment, english: null} : segment;
   });
 }
 

@@ -107,3 +107,13 @@ test('matches a Korean compound typed with a space', () => {
     'teddy bear',
   );
 });
+
+test('does not remove a particle from inside a katakana word', () => {
+  expect(translate(['@fillers: と', 'dog: 犬'], 'トルコ')).toBe('トルコ');
+});
+
+test('does not join a particle and the first letter of a katakana word', () => {
+  expect(
+    translate(['@fillers: と', 'dog: 犬', 'tiger: トラ'], '犬とライム'),
+  ).toBe('dog ライム');
+});
