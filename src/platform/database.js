@@ -75,7 +75,10 @@ function createConnection(sqlite) {
 export const database = {
   async open(name) {
     await createPrivateDirectory(DIRECTORY);
-    return createConnection(open({name, location: LOCATION}));
+    const connection = createConnection(open({name, location: LOCATION}));
+    // Up to Android 12, SQLite finds no temporary directory, so a large sort or transaction fails with an I/O error.
+    await connection.execute('PRAGMA temp_store = MEMORY');
+    return connection;
   },
 
   async delete(name) {

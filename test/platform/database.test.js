@@ -1,5 +1,7 @@
 import {startPhone} from './support/startPhone';
 
+const TEMP_STORE_MEMORY = 2;
+
 async function openConnection() {
   const {platform, hybridObjects} = await startPhone({os: 'ios'});
   const connection = await platform.database.open('test.sqlite');
@@ -14,6 +16,14 @@ test('binds only the bytes of a subarray and reads them back as a Uint8Array', a
   ]);
 
   expect(rows).toEqual([{bytes: Uint8Array.of(2, 3)}]);
+});
+
+test('keeps temporary tables and journals in memory', async () => {
+  const {connection} = await openConnection();
+
+  const {rows} = await connection.execute('PRAGMA temp_store');
+
+  expect(rows).toEqual([{temp_store: TEMP_STORE_MEMORY}]);
 });
 
 test('sends no empty parameter list in a batch', async () => {
