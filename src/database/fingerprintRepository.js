@@ -40,7 +40,8 @@ function buildBandQuery({shift, radius}, bandIndex) {
   const masks = radius === 0 ? [0] : PROBE_MASKS;
   const conditions = [
     `((probed.hash >> ${shift}) & 65535) = ${buildXor(ownBand, 'mask.column1')}`,
-    // Lossless screenshots of one size are duplicates only if they are identical.
+    // Lossless screenshots of one size are duplicates only if they are identical,
+    // so the hash here and the first signature value below must be equal.
     '(probed.losslessSize = own.losslessSize AND probed.hash != own.hash) IS NOT TRUE',
     ...BANDS.slice(0, bandIndex).map(buildBandMiss),
     `${buildBitCount(HASH_DIFFERENCE)} <= ${MAX_HAMMING_DISTANCE}`,
@@ -62,6 +63,7 @@ const HASH_NEIGHBORS_SQL = `
       FROM (${BANDS.map(buildBandQuery).join(' UNION ALL ')}) AS neighbor
       CROSS JOIN fingerprints AS other ON other.mediaId = neighbor.mediaId
       WHERE other.mediaId != own.mediaId
+        AND (other.losslessSize = own.losslessSize AND other.signature0 != own.signature0) IS NOT TRUE
       ORDER BY distance, other.mediaId LIMIT ?
     )
   ) AS neighborIds

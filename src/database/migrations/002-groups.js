@@ -50,7 +50,10 @@ export default [
     entryId INTEGER PRIMARY KEY AUTOINCREMENT,
     mediaId INTEGER NOT NULL UNIQUE ${MEDIA_REFERENCE}
   )`,
-  `CREATE TRIGGER enqueueInsertedVideo AFTER INSERT ON mediaItems WHEN NEW.type = 'video'
+  `CREATE TRIGGER enqueueInsertedVideo AFTER INSERT ON mediaItems
+  WHEN NEW.type = 'video' AND EXISTS (
+    SELECT 1 FROM mediaItems WHERE type = 'video' AND bytes = NEW.bytes AND mediaId != NEW.mediaId
+  )
   BEGIN
     INSERT INTO regroupQueue (mediaId) VALUES (NEW.mediaId);
   END`,

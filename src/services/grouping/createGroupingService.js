@@ -16,7 +16,8 @@ const MIN_DUPLICATE_COSINE = 0.97;
 const MIN_BURST_COSINE = 0.92;
 // Bounds the decodes per photo in a cluster of thousands of similar screenshots.
 const NEIGHBOR_LIMIT = 8;
-const PAGE_SIZE = 32;
+const PAGE_SIZE = 64;
+const NEIGHBOR_PAGE_SIZE = 256;
 const COMPARISON_CONCURRENCY = 2;
 
 const toCandidates = (kind, pairs) => pairs.map(mediaIds => ({kind, mediaIds}));
@@ -191,7 +192,7 @@ export function createGroupingService({
         MIN_BURST_COSINE,
         {limit: NEIGHBOR_LIMIT},
       );
-      for (const page of chunk(neighbors, PAGE_SIZE * NEIGHBOR_LIMIT)) {
+      for (const page of chunk(neighbors, NEIGHBOR_PAGE_SIZE)) {
         const candidates = page.map(({mediaId, neighborId, cosine}) => ({
           mediaIds: [mediaId, neighborId],
           cosine,

@@ -6,7 +6,6 @@ import {DECODE_TIMEOUT, readScanPixels} from '../library/readPixels';
 export const MAX_ATTEMPT_COUNT = 3;
 export const SCAN_CONCURRENCY = 4;
 
-const BATCH_SIZE = 32;
 const TRANSIENT_ERROR_CODES = [DECODE_TIMEOUT, ErrorCode.ASSET_IN_CLOUD];
 
 /** Decodes and measures pending photos. An unreadable photo fails alone; any other error ends the batch. */
@@ -48,9 +47,9 @@ export function createPhotoScanner({gallery, library, repository, measurer}) {
   }
 
   return {
-    /** Scans the newest pending photos. Returns false when none was pending. */
-    async scanNextBatch(signal) {
-      const photos = await repository.listPendingPhotos(BATCH_SIZE);
+    /** Scans the `limit` newest pending photos. Returns false when none was pending. */
+    async scanNextBatch(limit, signal) {
+      const photos = await repository.listPendingPhotos(limit);
       const scanUnlessAborted = async photo =>
         signal.aborted || scanPhoto(photo);
       // A retried photo runs alone, so that another crash is counted against it only.

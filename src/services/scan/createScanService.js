@@ -7,6 +7,9 @@ import {subscribeToForeground} from '../../utils/subscribeToForeground';
 import {createPhotoMeasurer} from './createPhotoMeasurer';
 import {createPhotoScanner} from './createPhotoScanner';
 
+const FIRST_BATCH_SIZE = 16;
+const BATCH_SIZE = 64;
+
 /**
  * Lists the gallery, measures new photos and groups them. Listing and measuring
  * are separate tasks: results appear after the first page, and a gallery change
@@ -33,6 +36,7 @@ export function createScanService({
   const measuringTask = createSerialTask(measurePendingPhotos);
   const activeRuns = new Set();
   let controller = new AbortController();
+  let isRetryDue = false;
   let listingError = null;
   let measuringError = null;
   let status = {
@@ -57,12 +61,25 @@ export function createScanService({
     updateStatus(hasPendingPhotos ? {...counts, phase: 'scanning'} : counts);
   }
 
+  // The rest of a first listing waits for this, because its inserts occupy the database.
+  async function publishFirstResults(signal) {
+    await updateProgress();
+    await scanner.scanNextBatch(FIRST_BATCH_SIZE, signal);
+    await grouping.regroupPending();
+  }
+
   async function listGallery() {
+    const {signal} = controller;
+    let isFirstPageEver = status.totalCount === 0;
     listingError = null;
     try {
       await library.syncLibrary({
-        signal: controller.signal,
-        onPage: () => {
+        signal,
+        async onPage() {
+          if (isFirstPageEver) {
+            isFirstPageEver = false;
+            await publishFirstResults(signal);
+          }
           measuringTask.run();
         },
       });
@@ -75,10 +92,17 @@ export function createScanService({
     const {signal} = controller;
     measuringError = null;
     try {
+      if (isRetryDue) {
+        await scanner.retryTransientFailures();
+        isRetryDue = false;
+      }
       do {
         await updateProgress();
         await grouping.regroupPending();
-      } while (!signal.aborted && (await scanner.scanNextBatch(signal)));
+      } while (
+        !signal.aborted &&
+        (await scanner.scanNextBatch(BATCH_SIZE, signal))
+      );
     } catch (error) {
       measuringError = error;
     }
@@ -122,9 +146,9 @@ export function createScanService({
       updateStatus(await repository.countProgress());
     },
 
-    async start() {
+    start() {
       controller = new AbortController();
-      await scanner.retryTransientFailures();
+      isRetryDue = status.failedCount > 0;
       subscriptions.add(
         platform.gallery.subscribe(scanIfGranted),
         subscribeToForeground(platform.lifecycle, scanIfGranted),

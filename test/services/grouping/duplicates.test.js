@@ -106,11 +106,11 @@ test('puts more copies than the neighbour limit in one group', async () => {
 
   const groups = await scanGroups(
     Object.fromEntries(
-      Array.from({length: 40}, (_, index) => [`${index}.jpg`, data]),
+      Array.from({length: 70}, (_, index) => [`${index}.jpg`, data]),
     ),
   );
 
-  expect(groups.map(group => group.members.length)).toEqual([40]);
+  expect(groups.map(group => group.members.length)).toEqual([70]);
 });
 
 test('groups no distinct photos', async () => {
