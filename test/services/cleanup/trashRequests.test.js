@@ -41,6 +41,21 @@ test('leaves no pending action when the system request fails', async () => {
   expect(await listActions(app, 'pending')).toEqual([]);
 });
 
+test('shows no dialog when a full disk cannot record the action', async () => {
+  const app = await createApp([MB]);
+  app.controls.update({freeBytes: 0});
+  await expect(
+    app.services.trash.trashItems(app.assetIds),
+  ).rejects.toMatchObject({code: 'DISK_FULL'});
+  expect(app.controls.getDialogLog('trash')).toEqual([]);
+});
+
+test('starts on a full disk', async () => {
+  const app = await createApp([MB]);
+  app.controls.update({freeBytes: 0});
+  await expect(app.services.trash.start()).resolves.toBeUndefined();
+});
+
 test('shows no dialog when nothing fits the quota', async () => {
   const app = await createApp([501 * MB]);
   expect(await app.services.trash.trashItems(app.assetIds)).toMatchObject({

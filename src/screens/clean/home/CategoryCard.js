@@ -32,7 +32,10 @@ export default function CategoryCard({totals, previewItems}) {
           </AppText>
         </View>
         <View style={styles.size}>
-          <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={1.1}
+            style={styles.sizeText}>
             {formatBytes(bytes)}
           </AppText>
           <DirectionalIcon
@@ -56,5 +59,11 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
-  size: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  sizeText: {flexShrink: 1},
+  size: {
+    maxWidth: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

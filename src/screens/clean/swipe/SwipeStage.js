@@ -83,6 +83,8 @@ export default function SwipeStage({deck, isUntouched, onFinish}) {
           <AppText
             variant="label"
             aria-live="polite"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.2}
             isCentered>
             {position}
@@ -149,11 +151,11 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: 3,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  progress: {height: 3},
+  progress: {height: 3, marginHorizontal: spacing.sm},
   finish: {maxWidth: '42%'},
   tally: {
     flexDirection: 'row',
