@@ -169,6 +169,8 @@ export function createCompressionService({
 
     async start() {
       events.on('libraryChanged', emitThrottledChange);
+      // The scan starts earlier and may have changed the library already.
+      emitChange();
       await Promise.all(
         Object.values(queues).map(queue => queue.removeTemporaryFiles()),
       );

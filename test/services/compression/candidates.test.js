@@ -140,3 +140,14 @@ test('offers a failed item again', async () => {
     1,
   );
 });
+
+test('emits compressionChanged on start for a library that was listed earlier', async () => {
+  const {services} = await createTestServices({assets: [VIDEO]});
+  await services.library.syncLibrary();
+  const listener = jest.fn();
+  services.events.on('compressionChanged', listener);
+
+  await services.compression.start();
+
+  expect(listener).toHaveBeenCalled();
+});
