@@ -6,7 +6,6 @@ export const MAX_ATTEMPT_COUNT = 3;
 export const ITEM_TIMEOUT_MS = 120000;
 const MAX_CONSECUTIVE_ERROR_COUNT = 3;
 const ITEM_ERROR_CODES = [
-  DECODE_TIMEOUT,
   ErrorCode.DECODE_FAILED,
   ErrorCode.ASSET_NOT_FOUND,
   ErrorCode.ASSET_IN_CLOUD,
@@ -43,16 +42,18 @@ export function createItemIndexer(repository) {
         await repository.setAttemptCount(key, attemptCount);
         throw error;
       }
-      if (
-        ITEM_ERROR_CODES.includes(error.code) ||
-        error instanceof TimeoutError
-      ) {
+      if (ITEM_ERROR_CODES.includes(error.code)) {
         await repository.markFailed(key, MAX_ATTEMPT_COUNT);
         return;
       }
-      // The cause can be the model instead of the file, so the item keeps its remaining attempts.
+      // The cause can be the model or a suspension of the app, so the item keeps its remaining attempts.
       await repository.markFailed(key, attemptCount + 1);
-      if (++consecutiveErrorCount >= MAX_CONSECUTIVE_ERROR_COUNT) {
+      const isTimeout =
+        error instanceof TimeoutError || error.code === DECODE_TIMEOUT;
+      if (
+        !isTimeout &&
+        ++consecutiveErrorCount >= MAX_CONSECUTIVE_ERROR_COUNT
+      ) {
         throw error;
       }
     }

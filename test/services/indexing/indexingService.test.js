@@ -113,6 +113,21 @@ test('continues after a file that cannot be decoded', async () => {
   });
 });
 
+test('retries an item that timed out at the next launch', async () => {
+  const app = await createApp();
+  observeEmbeddings(
+    app,
+    item =>
+      item.fileName === 'deer.jpg' &&
+      Promise.reject(createError('DECODE_TIMEOUT', 'Decoding timed out')),
+  );
+  await scanAndIndex(app);
+  const fileNames = observeEmbeddings(await app.restart());
+  await app.services.start();
+  await app.services.indexing.runIndexing();
+  expect(fileNames).toEqual(['deer.jpg']);
+});
+
 test('leaves the items pending when the disk is full', async () => {
   const app = await createApp();
   observeEmbeddings(app, () =>
