@@ -3,6 +3,7 @@
 export const BLURRY_THRESHOLD = 0.25;
 export const DARK_THRESHOLD = 0.12;
 
+const MIN_SCREEN_SHARPNESS = 0.5;
 // The two halves can disagree on the time zone, and cameras reuse file names.
 const MAX_RAW_PAIR_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
@@ -10,8 +11,10 @@ export function buildBlurryPredicate(alias) {
   return `(${alias}.sharpness < ${BLURRY_THRESHOLD} AND ${alias}.isScreenshot = 0)`;
 }
 
+/** A crisp PNG is a dark-mode screen that the system did not mark as a screenshot. */
 export function buildDarkPredicate(alias) {
-  return `(${alias}.brightness < ${DARK_THRESHOLD} AND ${alias}.isScreenshot = 0)`;
+  return `(${alias}.brightness < ${DARK_THRESHOLD} AND ${alias}.isScreenshot = 0
+    AND NOT (${alias}.mimeType = 'image/png' AND ${alias}.sharpness >= ${MIN_SCREEN_SHARPNESS}))`;
 }
 
 /** Matches either half of a RAW+JPEG pair. */

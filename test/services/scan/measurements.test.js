@@ -4,7 +4,7 @@ import {
   buildDarkPredicate,
   buildRawPairPredicate,
 } from '../../../src/database/mediaPredicates';
-import {createPhoto, PHOTOS} from '../../support/images';
+import {createPhoto, createTextImage, PHOTOS} from '../../support/images';
 import {
   addNoise,
   createFlatImage,
@@ -102,6 +102,17 @@ test('flags an underexposed photo as dark and not a dark-mode screenshot', async
   expect(await selectAssetIds(files, buildDarkPredicate)).toEqual([
     'night.jpg',
   ]);
+});
+
+test('does not flag a dark-mode screen that is not marked as a screenshot', async () => {
+  const screen = await sharp(await createTextImage(['Settings', 'Display']))
+    .negate({alpha: false})
+    .png()
+    .toBuffer();
+
+  expect(
+    await selectAssetIds({'shared.png': screen}, buildDarkPredicate),
+  ).toEqual([]);
 });
 
 test('matches both halves of a RAW+JPEG pair and no other photo', async () => {
