@@ -73,7 +73,7 @@ export function createNodePlatform(device, {packBaseUrl}) {
       os,
       cacheDirectory: files.cacheDirectory,
     }),
-    videoTranscoder: createVideoTranscoder({os}),
+    videoTranscoder: createVideoTranscoder({os, exitSignal}),
   };
 
   return {
