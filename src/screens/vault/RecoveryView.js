@@ -1,7 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, TextInput} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
@@ -38,64 +43,70 @@ export default function RecoveryView() {
   }
 
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
-      <AppText variant="subtitle" role="heading">
-        {t('vault.recovery.title')}
-      </AppText>
-      <AppText color="textSecondary">{t('vault.recovery.message')}</AppText>
-      <AppText variant="label">{t('vault.code.title')}</AppText>
-      <TextInput
-        aria-label={t('vault.code.title')}
-        value={recoveryCode}
-        onChangeText={changeCode}
-        onSubmitEditing={() => recovery.mutate()}
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        keyboardType={
-          platform.os === 'android' ? 'visible-password' : 'ascii-capable'
-        }
-        keyboardAppearance="dark"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        selectionColor={colors.accent}
-        style={[inputTextStyle, styles.input, hasFailed && styles.invalidInput]}
-      />
-      {hasFailed && (
-        <AppText role="alert" variant="footnote" color="dangerText">
-          {describeVaultError(recovery.error, t)}
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <AppText variant="subtitle" role="heading">
+          {t('vault.recovery.title')}
         </AppText>
-      )}
-      <Button
-        label={t('vault.locked.unlock')}
-        disabled={!recoveryCode.trim()}
-        isLoading={recovery.isPending}
-        onPress={recovery.mutate}
-      />
-      <Button
-        variant="text"
-        label={t('vault.recovery.lostCode')}
-        onPress={() => setIsConfirmingErase(true)}
-      />
-      <ConfirmSheet
-        isVisible={isConfirmingErase}
-        title={t('vault.recovery.eraseTitle')}
-        message={t('vault.recovery.eraseMessage')}
-        confirmLabel={t('vault.delete.action')}
-        confirmVariant="danger"
-        isLoading={erasure.isPending}
-        onConfirm={erasure.mutate}
-        onCancel={() => setIsConfirmingErase(false)}
-      />
-    </ScrollView>
+        <AppText color="textSecondary">{t('vault.recovery.message')}</AppText>
+        <AppText variant="label">{t('vault.code.title')}</AppText>
+        <TextInput
+          aria-label={t('vault.code.title')}
+          value={recoveryCode}
+          onChangeText={changeCode}
+          onSubmitEditing={() => recovery.mutate()}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          keyboardType={
+            platform.os === 'android' ? 'visible-password' : 'ascii-capable'
+          }
+          keyboardAppearance="dark"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          selectionColor={colors.accent}
+          style={[
+            inputTextStyle,
+            styles.input,
+            hasFailed && styles.invalidInput,
+          ]}
+        />
+        {hasFailed && (
+          <AppText role="alert" variant="footnote" color="dangerText">
+            {describeVaultError(recovery.error, t)}
+          </AppText>
+        )}
+        <Button
+          label={t('vault.locked.unlock')}
+          disabled={!recoveryCode.trim()}
+          isLoading={recovery.isPending}
+          onPress={recovery.mutate}
+        />
+        <Button
+          variant="text"
+          label={t('vault.recovery.lostCode')}
+          onPress={() => setIsConfirmingErase(true)}
+        />
+        <ConfirmSheet
+          isVisible={isConfirmingErase}
+          title={t('vault.recovery.eraseTitle')}
+          message={t('vault.recovery.eraseMessage')}
+          confirmLabel={t('vault.delete.action')}
+          confirmVariant="danger"
+          isLoading={erasure.isPending}
+          onConfirm={erasure.mutate}
+          onCancel={() => setIsConfirmingErase(false)}
+        />
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: {flex: 1},
   content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
   input: {
     minHeight: 76,

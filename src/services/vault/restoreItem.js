@@ -2,55 +2,93 @@ import {pick} from 'es-toolkit';
 import {createError} from '../../utils/errors';
 import {exportResources, requireSpaceForTransfer} from './originals';
 import {createChunkReporter} from './processItems';
-import {
-  containsResources,
-  getTemporaryFileName,
-  selectResources,
-} from './sections';
+import {findSection, getTemporaryFileName, selectResources} from './sections';
 import {VaultErrorCode} from './vaultErrors';
 
-async function extractResources(file, outputDirectory, onChunk) {
+// What the camera recorded. PhotoKit can rewrite or refuse the other resources, and swap the roles of RAW and JPEG.
+const CAPTURED_ROLES = ['primary', 'pairedVideo', 'alternate'];
+
+/** Imports `sections` of a vault file as one asset, with the first as its primary resource. */
+async function importSections(
+  {files, gallery},
+  {file, sections, directory, onChunk},
+) {
+  await files.createDirectory(directory);
   const resources = [];
-  for (const [index, section] of selectResources(
-    file.metadata.sections,
-  ).entries()) {
-    const path = `${outputDirectory}/${getTemporaryFileName(section, index)}`;
+  for (const [index, section] of sections.entries()) {
+    const path = `${directory}/${getTemporaryFileName(section, index)}`;
     await file.extractSection(section, path, onChunk);
-    resources.push({...section, path});
+    resources.push({
+      ...section,
+      path,
+      role: index === 0 ? 'primary' : section.role,
+    });
   }
-  return resources;
+  const assetId = await gallery.importOriginal({
+    ...pick(file.metadata, ['takenAt', 'location', 'isFavorite']),
+    resources,
+  });
+  await files.remove(directory);
+  return assetId;
 }
 
-/** Returns `item` to the gallery. Its vault file is removed only after the new asset reads back identical. */
+function verifyImport(sections, importedHashes) {
+  const missingSection = sections.find(
+    ({sha256}) => !importedHashes.includes(sha256),
+  );
+  if (missingSection) {
+    throw createError(
+      VaultErrorCode.VERIFICATION_FAILED,
+      `The imported asset lacks section "${missingSection.role}"`,
+    );
+  }
+}
+
+async function importFile(platform, {file, directory, onChunk}) {
+  const sections = selectResources(file.metadata.sections);
+  const request = {file, directory: `${directory}/import`};
+  const assetId = await importSections(platform, {
+    ...request,
+    sections,
+    onChunk,
+  });
+  const importedResources = await exportResources(
+    platform,
+    assetId,
+    `${directory}/export`,
+  );
+  await platform.files.remove(`${directory}/export`);
+  const importedHashes = importedResources.map(({sha256}) => sha256);
+  verifyImport(
+    sections.filter(({role}) => CAPTURED_ROLES.includes(role)),
+    importedHashes,
+  );
+
+  // An edit that the gallery did not keep becomes an asset of its own.
+  const editedSection = findSection(sections, 'edited');
+  if (editedSection && !importedHashes.includes(editedSection.sha256)) {
+    const editedAssetId = await importSections(platform, {
+      ...request,
+      sections: [editedSection],
+    });
+    verifyImport(
+      [editedSection],
+      [await platform.gallery.hashOriginal(editedAssetId)],
+    );
+  }
+}
+
+/** Returns `item` to the gallery. Its vault file is removed only after the import reads back identical. */
 export function restoreItem(
   {platform, storage, session},
   {item, reportFraction},
 ) {
-  const {files, gallery} = platform;
   return session.runTask(async directory => {
-    await requireSpaceForTransfer(files, item.bytes);
-    const importDirectory = `${directory}/import`;
-    await files.createDirectory(importDirectory);
+    await requireSpaceForTransfer(platform.files, item.bytes);
     const onChunk = createChunkReporter(item.bytes, reportFraction);
-    const request = await session.readFile(item.id, async file => ({
-      ...pick(file.metadata, ['takenAt', 'location', 'isFavorite']),
-      resources: await extractResources(file, importDirectory, onChunk),
-    }));
-
-    const assetId = await gallery.importOriginal(request);
-    await files.remove(importDirectory);
-    const importedResources = await exportResources(
-      platform,
-      assetId,
-      `${directory}/export`,
+    await session.readFile(item.id, file =>
+      importFile(platform, {file, directory, onChunk}),
     );
-    if (!containsResources(importedResources, request.resources)) {
-      throw createError(
-        VaultErrorCode.VERIFICATION_FAILED,
-        `Imported asset ${assetId} differs from item ${item.id}`,
-      );
-    }
     await storage.removeItem(item.id);
-    return assetId;
   });
 }

@@ -79,6 +79,37 @@ test("restores a Live Photo's video and an edit's adjustments", async () => {
   ]);
 });
 
+test('restores an edit as a second asset when the gallery drops edit resources', async () => {
+  const app = await createVaultApp({os: 'ios'});
+  const {gallery} = app.platform;
+  const [original, edit] = await Promise.all([
+    createNoisePhoto(),
+    createNoisePhoto(),
+  ]);
+  const path = `${app.device.stateDirectory}/edited.jpg`;
+  fs.writeFileSync(path, edit.data);
+  const extraResources = [
+    {path, role: 'edited', fileName: 'edited.jpg', mimeType: 'image/jpeg'},
+  ];
+  await app.services.vault.moveAssets(
+    app.controls.addAssets([{...original, extraResources}]),
+  );
+  const {importOriginal} = gallery;
+  gallery.importOriginal = request =>
+    importOriginal({
+      ...request,
+      resources: request.resources.filter(({role}) => role === 'primary'),
+    });
+
+  await app.services.vault.restoreItems(listVaultItemIds(app));
+
+  const hashes = await Promise.all(
+    app.controls.listAssetIds().map(assetId => gallery.hashOriginal(assetId)),
+  );
+  expect(hashes).toEqual([hashData(original.data), hashData(edit.data)]);
+  expect(listVaultItems(app)).toEqual([]);
+});
+
 test('keeps the vault copy when the imported asset differs', async () => {
   const {app, itemIds} = await createFilledVault();
   const {importOriginal} = app.platform.gallery;
