@@ -33,12 +33,11 @@ export const SIGNAL_CATALOG = {
         'numberLayout',
         'numberChecksum',
         'numberIssuer',
-        'numberAlone',
-        'numberWithBrand',
+
         'unexplainedNumber',
       ],
       cardSecurityCode: ['securityCode'],
-      cardDetails: ['expiryDate', 'expiryWithBrand', 'cardBackWords'],
+      cardDetails: ['expiryDate', 'cardBackWords'],
     },
     support: [
       'numberProminence',
@@ -54,6 +53,7 @@ export const SIGNAL_CATALOG = {
       'receiptWords',
       'otherNumberWords',
       'manyNumbers',
+      'prose',
       'denseText',
       'prices',
     ],

@@ -46,7 +46,7 @@ function restoreDigits(word) {
     : null;
 }
 
-/** Lists the runs of consecutive digit groups in `segments` as `{groups, segments, isAlone}`. */
+/** Lists the runs of consecutive digit groups in `segments` as `{groups, segments}`. */
 function findDigitRuns(segments) {
   const words = segments.flatMap(segment =>
     segment.text
@@ -65,7 +65,6 @@ function findDigitRuns(segments) {
   return runs.map(run => ({
     groups: run.map(word => word.digits),
     segments: [...new Set(run.map(word => word.segment))],
-    isAlone: run.length === words.length,
   }));
 }
 
@@ -86,7 +85,7 @@ function findStackedRuns(page) {
     );
     const groups = column.flatMap(block => block.text.split(' '));
     return groups.length > 1 && rateLayout(groups) >= GROUPED_LAYOUT_SCORE
-      ? [{groups, segments: column, isAlone: true}]
+      ? [{groups, segments: column}]
       : [];
   });
 }
@@ -126,7 +125,7 @@ function describeRun(run) {
 
 const MAX_CANDIDATE_COUNT = 20;
 
-/** Lists possible card numbers, best first, as `{groups, segments, isAlone, layoutScore, hasIssuer, isValid}`. */
+/** Lists possible card numbers, best first, as `{groups, segments, layoutScore, hasIssuer, isValid}`. */
 export function findCardNumbers(page) {
   const numericRows = page.rows.filter(
     (row, index) => page.rowTexts[index].replace(/\D/g, '').length >= 5,

@@ -47,7 +47,7 @@ function measureNumber(page, number) {
     numberLayout: number.layoutScore,
     numberChecksum: Number(number.isValid),
     numberIssuer: Number(number.hasIssuer) * number.layoutScore,
-    numberAlone: Number(number.isAlone) * number.layoutScore,
+
     numberProminence: scaleToUnit(relativeHeight, 0.9, 1.4),
     numberOnColor: Math.max(
       scaleToUnit(darkness, 0.35, 0.6),
@@ -88,12 +88,12 @@ export function measureCardSignals(page) {
     page.segments.some(segment => /^(?:\d{4} ?)?\d{3}$/.test(segment.text));
   return {
     ...measureNumber(page, numbers[0]),
-    numberWithBrand: cardBrand * (numbers[0]?.layoutScore ?? 0),
+
     unexplainedNumber: Number(
       numbers[0]?.layoutScore >= GROUPED_LAYOUT_SCORE && !hasOtherExplanation,
     ),
     expiryDate,
-    expiryWithBrand: cardBrand * expiryDate,
+
     expiryLabel: Number(countExpiryPhrases(page.labelLetters) > 0),
     cardBrand,
     cardWords: scaleToUnit(countCardPhrases(page.labelLetters), 0, 2),

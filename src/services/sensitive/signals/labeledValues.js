@@ -8,8 +8,10 @@ import {classifyValue} from './classifyValue';
 const MAX_LABEL_COUNT = 12;
 const MAX_SIGN_SEGMENT_COUNT = 6;
 const MAX_PLACEHOLDER_CONTRAST_RATIO = 0.65;
-// Buttons and menu entries are capitalized words, and "password sharing" is a topic.
+// Buttons and menu entries are capitalized words.
 const CAPTION_PATTERN = /^[A-Z][a-z]+(?: |$)|^[A-Z ]+$/;
+const MENU_CONTROL_PATTERN = /^(?:on|off|edit|change|set|>)$/;
+// As in "password sharing".
 const TOPIC_PATTERN = /(?:ing|ed|ions?|ments?|ity|less)$/;
 
 const isAlphabetic = kind => kind === 'word' || kind === 'phrase';
@@ -56,7 +58,12 @@ function isInterfaceText(page, label, neighbor, hasColon) {
   const isPlaceholder =
     neighbor.rowIndex !== label.rowIndex &&
     neighbor.contrast < MAX_PLACEHOLDER_CONTRAST_RATIO * label.contrast;
-  return isCaption || isPlaceholder;
+  // A label with a switch or a button beside it is a menu entry, and the text below is the next entry.
+  const isNextEntry =
+    !hasColon &&
+    neighbor.rowIndex !== label.rowIndex &&
+    MENU_CONTROL_PATTERN.test(findRightNeighbor(page, label)?.folded ?? '');
+  return isCaption || isPlaceholder || isNextEntry;
 }
 
 function readNeighborValue(page, label, hasColon) {
@@ -103,7 +110,10 @@ function readLabeledValue(page, label, match) {
  */
 export function findLabeledValues(page, labelPattern) {
   return page.segments
-    .map(segment => ({segment, match: labelPattern.exec(segment.folded)}))
+    .map(segment => ({
+      segment,
+      match: labelPattern.exec(segment.folded.replace(/0/g, 'o')),
+    }))
     .filter(({match}) => match)
     .slice(0, MAX_LABEL_COUNT)
     .map(({segment, match}) => readLabeledValue(page, segment, match))

@@ -35,7 +35,7 @@ export const PIN_LABEL_PATTERN =
 
 // Words between a label and its value, as in "the password is" and "senha do wifi".
 export const CONNECTOR_PATTERN =
-  /^(?:\s*\([^)]*\)|\s*\/\s*[a-z ]{3,16}(?=:)|\s+(?:is|es|e|est|ist|lautet|to|adalah|la|de|do|da|del|du|wi-?fi|wlan)\b|[是为])*/;
+  /^(?:\s*\([^)]*\)|\s*\/\s*[a-z ]{3,16}(?=:|$)|\s+(?:is|es|e|est|ist|lautet|to|adalah|la|de|do|da|del|du|wi-?fi|wlan)\b|[是为])*/;
 
 // A label after one of these names an action or a setting and has no value.
 export const ACTION_PATTERN =
@@ -47,7 +47,7 @@ export const INTERFACE_WORDS = `password, passwords, passcode, username, email, 
   next, back, reset, change, changed, update, updated, manager, settings, security, privacy, strength, strong, weak, medium,
   hidden, none, enabled, disabled, protected, protection, policy, recovery, generator, generate, incorrect, invalid, expired,
   options, advanced, account, accounts, notifications, general, autofill, checkup, google, facebook, apple, copy, share,
-  delete, edit, join, unlock, encryption, network, wifi, wi-fi, name, phone, address, language, about, help, logout, version, step, page,
+  delete, edit, join, unlock, encryption, network, wifi, wi-fi, name, phone, address, language, about, help, logout, version, step, page, terms, proceed,
   entrar, iniciar, continuar, cancelar, acceder, connexion, continuer, annuler, valider, oublié, anmelden, weiter, abbrechen,
   vergessen, ändern, anzeigen, accedi, continua, annulla, dimenticata, inloggen, vergeten, annuleren, zaloguj, dalej, giriş,
   devam, unuttum, masuk, lanjut`;
@@ -66,11 +66,11 @@ export const WIFI_PATTERN =
 export const ACCOUNT_PATTERN =
   /user ?(?:name|id)?\s*[:=]|username|login\s*:|usuario|utilisateur|identifiant|benutzer|utente|gebruiker|uzytkownik|kullanici|pengguna|tai khoan|用户名|账号|\w@\w+\.\w/;
 
-export const SIGN_IN_PHRASES = `forgot, sign in, log in, sign up, remember me, create account, olvidaste, iniciar sesión,
+export const SIGN_IN_PHRASES = `forgot, sign in, sign up, remember me, create account, olvidaste, iniciar sesión,
   esqueceu, oublié, se connecter, vergessen, anmelden, dimenticata, vergeten, inloggen, zaloguj, unuttum, lupa kata,
   quên mật khẩu, 忘记密码, 登录, at least, characters, enter your`;
 
-export const RECOVERY_TITLES = `recovery phrase, seed, secret phrase, backup phrase, mnemonic, recovery words, wallet,
+export const RECOVERY_TITLES = `recovery phrase, seed, secret phrase, backup phrase, mnemonic, recovery words,
   write down, these words, frase de recuperación, frase semilla, frase de recuperação, phrase de récupération,
   wiederherstellungsphrase, frase di recupero, herstelzin, fraza odzyskiwania, kurtarma ifadesi, frasa pemulihan,
   cụm từ khôi phục, 助记词`;
