@@ -37,8 +37,6 @@ function Totals({summary}) {
         <AppText
           variant="display"
           testID="reclaim-bytes"
-          numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
           style={styles.size}>
           {formatBytes(summary.reclaimBytes)}
