@@ -11,7 +11,7 @@ const TOOLING_IMPORTS = {
 };
 const NATIVE_IMPORTS = {
   regex:
-    '^(@notifee/|@react-native-(async-storage|camera-roll|clipboard)/|onnxruntime|react-native-(android-widget|background-actions|bootsplash|capture-protection|compressor|config|device-info|fs|haptic-feedback|keychain|localize|nitro|permissions|quick|share|video))',
+    '^(@notifee/|@sayem314/|@react-native-(async-storage|camera-roll|clipboard)/|onnxruntime|react-native-(android-widget|background-actions|bootsplash|capture-protection|compressor|config|device-info|fs|haptic-feedback|keychain|localize|nitro|permissions|quick|share|video))',
   message: 'Only src/platform imports non-UI native libraries.',
 };
 const UI_IMPORTS = {

@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs',
+  '@sayem314',
   '@scure',
   '@noble',
   'birpc',

@@ -28,6 +28,7 @@ const DEFAULT_STATE = {
   keychainKey: null,
   layoutDirection: 'ltr',
   isCaptureProtected: false,
+  isKeptAwake: false,
   clipboardText: null,
   scheduledTask: null,
   keepAliveNotice: null,

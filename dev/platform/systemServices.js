@@ -78,6 +78,7 @@ export function createSystemServices(device, {subscribe}) {
     keyValueStore: createKeyValueStore(device),
     notifications: createNotifications(device),
     clock: {now: device.getTime},
+    display: {setKeepAwake: async isKeptAwake => update({isKeptAwake})},
     haptics: {trigger: () => {}},
     clipboard: {setText: async clipboardText => update({clipboardText})},
     captureProtection: {

@@ -7,6 +7,7 @@ import {billing} from './billing';
 import {captureProtection} from './captureProtection';
 import {crypto} from './crypto';
 import {database} from './database';
+import {display} from './display';
 import {createPrivateDirectory, files} from './files';
 import {gallery} from './gallery';
 import {haptics} from './haptics';
@@ -47,6 +48,7 @@ export async function createPlatform() {
     captureProtection,
     crypto,
     database,
+    display,
     files,
     gallery,
     haptics,

@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {throttle} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
+import {useKeepAwake} from '../useKeepAwake';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -17,6 +18,8 @@ export function useVaultOperation(runOperation, options) {
       return runOperation({signal: controllerRef.current.signal, onProgress});
     },
   });
+  // A screen timeout would lock the vault and so cancel the operation.
+  useKeepAwake(mutation.isPending);
   useEffect(() => () => controllerRef.current?.abort(), []);
   return {...mutation, progress, cancel: () => controllerRef.current?.abort()};
 }

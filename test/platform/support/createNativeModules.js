@@ -125,6 +125,7 @@ export const createNativeModules = permissionStatuses => ({
     getPowerState: resolveWith({batteryState: 'unplugged'}),
   },
   RNFSManager: createFileSystemModule(),
+  ReactNativeKCKeepAwake: {activate: jest.fn(), deactivate: jest.fn()},
   RNHapticFeedback: {trigger: jest.fn()},
   RNKeychainManager: {
     getGenericPasswordForOptions: resolveWith(false),

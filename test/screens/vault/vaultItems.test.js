@@ -135,3 +135,12 @@ test('marks a damaged file beside the intact one', async () => {
     screen.getByRole('button', {name: NEWER_PHOTO_LABEL}),
   ).toBeOnTheScreen();
 });
+
+test('keeps the screen on during a move', async () => {
+  const {controls} = await renderVault({assets: [await createNoisePhoto()]});
+  controls.setDialogAnswer('trash', null);
+
+  await moveFromPicker();
+
+  await waitFor(() => expect(controls.getState().isKeptAwake).toBe(true));
+});
