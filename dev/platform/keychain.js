@@ -2,7 +2,7 @@ import {createError, ErrorCode} from '../../src/utils/errors';
 
 /** Stands in for react-native-keychain. */
 export function createKeychain({state, update, showDialog}) {
-  async function authenticate(prompt) {
+  async function authenticateUser(prompt) {
     if (!state.hasScreenLock) {
       throw createError(
         ErrorCode.AUTHENTICATION_FAILED,
@@ -27,7 +27,7 @@ export function createKeychain({state, update, showDialog}) {
     async storeKey(key, prompt) {
       // iOS writes an item without a prompt, but only on a device with a passcode.
       if (state.os === 'android' || !state.hasScreenLock) {
-        await authenticate(prompt);
+        await authenticateUser(prompt);
       }
       update({
         keychainKey: Buffer.from(key).toString('hex'),
@@ -45,7 +45,7 @@ export function createKeychain({state, update, showDialog}) {
           'The keystore key was permanently invalidated',
         );
       }
-      await authenticate(prompt);
+      await authenticateUser(prompt);
       return new Uint8Array(Buffer.from(state.keychainKey, 'hex'));
     },
   };

@@ -16,16 +16,18 @@ const encoder = new Encoder({
 export function createChannel(socket, rootFunction) {
   const localFunctions = [rootFunction];
 
-  function marshal(value) {
+  function marshalValue(value) {
     if (typeof value === 'function') {
       return {$functionId: localFunctions.push(value) - 1};
     }
     if (value instanceof AbortSignal) {
       const subscribeToAbort = listener =>
         value.addEventListener('abort', () => listener());
-      return {$signal: marshal({isAborted: value.aborted, subscribeToAbort})};
+      return {
+        $signal: marshalValue({isAborted: value.aborted, subscribeToAbort}),
+      };
     }
-    return isPlainObject(value) ? mapValues(value, marshal) : value;
+    return isPlainObject(value) ? mapValues(value, marshalValue) : value;
   }
 
   function createSignal({isAborted, subscribeToAbort}) {
@@ -34,7 +36,7 @@ export function createChannel(socket, rootFunction) {
     return isAborted ? AbortSignal.abort() : controller.signal;
   }
 
-  function unmarshal(value) {
+  function unmarshalValue(value) {
     if (!isPlainObject(value)) {
       return value;
     }
@@ -42,16 +44,16 @@ export function createChannel(socket, rootFunction) {
       return (...args) => callRemote(value.$functionId, args);
     }
     return value.$signal
-      ? createSignal(unmarshal(value.$signal))
-      : mapValues(value, unmarshal);
+      ? createSignal(unmarshalValue(value.$signal))
+      : mapValues(value, unmarshalValue);
   }
 
   // The CBOR form of an Error has no `code`, so errors travel as plain objects.
   async function callLocal(functionId, args) {
     try {
       return {
-        result: marshal(
-          await localFunctions[functionId](...args.map(unmarshal)),
+        result: marshalValue(
+          await localFunctions[functionId](...args.map(unmarshalValue)),
         ),
       };
     } catch ({message, code}) {
@@ -60,11 +62,14 @@ export function createChannel(socket, rootFunction) {
   }
 
   async function callRemote(functionId, args) {
-    const {result, error} = await rpc.callLocal(functionId, args.map(marshal));
+    const {result, error} = await rpc.callLocal(
+      functionId,
+      args.map(marshalValue),
+    );
     if (error) {
       throw Object.assign(new Error(error.message), {code: error.code});
     }
-    return unmarshal(result);
+    return unmarshalValue(result);
   }
 
   socket.binaryType = 'arraybuffer';

@@ -46,7 +46,7 @@ function readQueries(filePath) {
   return data;
 }
 
-async function analyze() {
+async function runAnalysis() {
   const {values} = parseArgs({options: OPTIONS});
   if (!values.gallery || !values.output) {
     throw new Error(USAGE);
@@ -75,4 +75,4 @@ async function analyze() {
   console.log(`Wrote the report on ${report.itemCount} items to ${outputPath}`);
 }
 
-runCommand(analyze);
+runCommand(runAnalysis);

@@ -1,7 +1,7 @@
 import {listProjectFiles} from '../assets/projectFiles';
 
 // ios/Pods and ios/build are left out.
-export const IOS_SOURCE_DIRECTORIES = [
+const IOS_SOURCE_DIRECTORIES = [
   'ios/Rollsift',
   'ios/RollsiftWidgets',
   'ios/Shared',

@@ -9,7 +9,7 @@ import {runSuite, SUITE_OPTIONS} from '../runSuite';
 
 const OPTIONS = {...SUITE_OPTIONS, threads: {type: 'string', default: '1'}};
 
-async function evaluate() {
+async function runEvaluations() {
   const {values} = parseArgs({options: OPTIONS});
   const datasetDirectory = resolveArgumentPath(values['dataset-directory']);
   if (!fs.existsSync(datasetDirectory)) {
@@ -61,4 +61,4 @@ async function evaluate() {
   await Promise.all([...analyses.values()].map(analysis => analysis.close()));
 }
 
-runCommand(evaluate);
+runCommand(runEvaluations);

@@ -1,14 +1,18 @@
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
 
-const open = filePath =>
+const openImage = filePath =>
   sharp(filePath, {autoOrient: true}).flatten({background: 'white'});
 
 async function resizeImage(filePath, scale, kernel) {
   const {autoOrient} = await sharp(filePath).metadata();
-  return open(filePath).resize(Math.round(autoOrient.width * scale), null, {
-    kernel,
-  });
+  return openImage(filePath).resize(
+    Math.round(autoOrient.width * scale),
+    null,
+    {
+      kernel,
+    },
+  );
 }
 
 /** Each returns the bytes of a copy, without metadata unless it is exact. */
@@ -24,17 +28,18 @@ export const COPY_VARIANTS = {
     (await resizeImage(filePath, 0.3, 'linear')).jpeg({quality: 70}).toBuffer(),
   enlarged150: async filePath =>
     (await resizeImage(filePath, 1.5, 'cubic')).jpeg({quality: 85}).toBuffer(),
-  quality30: filePath => open(filePath).jpeg({quality: 30}).toBuffer(),
-  quality60: filePath => open(filePath).jpeg({quality: 60}).toBuffer(),
-  quality85: filePath => open(filePath).jpeg({quality: 85}).toBuffer(),
-  quality98: filePath => open(filePath).jpeg({quality: 98}).toBuffer(),
-  webp: filePath => open(filePath).webp({quality: 70, effort: 0}).toBuffer(),
+  quality30: filePath => openImage(filePath).jpeg({quality: 30}).toBuffer(),
+  quality60: filePath => openImage(filePath).jpeg({quality: 60}).toBuffer(),
+  quality85: filePath => openImage(filePath).jpeg({quality: 85}).toBuffer(),
+  quality98: filePath => openImage(filePath).jpeg({quality: 98}).toBuffer(),
+  webp: filePath =>
+    openImage(filePath).webp({quality: 70, effort: 0}).toBuffer(),
 };
 
 /** Returns a frame of a simulated burst: a 94% crop at `shift` (0 to 0.06) of the size, blurred by `sigma` pixels per 640. */
 export async function createBurstFrame(filePath, {shiftX, shiftY, sigma}) {
   const {width, height} = (await sharp(filePath).metadata()).autoOrient;
-  const frame = open(filePath).extract({
+  const frame = openImage(filePath).extract({
     left: Math.floor(width * shiftX),
     top: Math.floor(height * shiftY),
     width: Math.floor(width * 0.94),

@@ -4,7 +4,7 @@ import {compileTable} from './compileTable';
 
 const TABLE_FILE = 'table.json';
 
-export const getTablePath = language =>
+const getTablePath = language =>
   path.join(__dirname, 'tables', `${language}.txt`);
 
 export async function buildTranslationPack(language, outputDirectory) {

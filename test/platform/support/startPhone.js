@@ -3,7 +3,7 @@ import {createNativeModules} from './createNativeModules';
 
 const ANDROID_API_LEVEL = 34;
 
-export const FULL_ACCESS = {
+const FULL_ACCESS = {
   'android.permission.READ_MEDIA_IMAGES': 'granted',
   'android.permission.READ_MEDIA_VIDEO': 'granted',
   'ios.permission.PHOTO_LIBRARY': 'granted',
