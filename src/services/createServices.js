@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import mitt from 'mitt';
 import {openDatabase} from '../database/openDatabase';
 import {ErrorCode} from '../utils/errors';
@@ -90,19 +91,20 @@ export async function createServices(platform) {
 
   async function recoverDatabase() {
     await Promise.allSettled([startup]);
-    await stopServices();
+    // A failure of one service must not leave the corrupt file in use or the other services stopped.
+    await stopServices().catch(noop);
     await database.reset();
     await callLifecycleMethod('load');
-    await callLifecycleMethod('start');
+    startup = callLifecycleMethod('start');
+    await Promise.allSettled([startup]);
     recovery = null;
     events.emit('databaseReset');
   }
 
   function start() {
-    startup ??= callLifecycleMethod('start').catch(
-      error => recovery ?? Promise.reject(error),
-    );
-    return startup;
+    startup ??= callLifecycleMethod('start');
+    // The recovery waits for `startup`, so only the caller's promise may wait for the recovery.
+    return startup.catch(error => recovery ?? Promise.reject(error));
   }
 
   // Corruption that the first reads find is handled like corruption at opening.

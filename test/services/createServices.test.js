@@ -82,6 +82,28 @@ test('keeps the settings when corruption is found while the app runs', async () 
   ).toBe(3);
 });
 
+test('replaces the database when the start of a service finds corruption', async () => {
+  const app = await createTestServices();
+  await overwriteTable(app, 'textLines');
+  const {services} = await app.restart();
+  jest
+    .spyOn(services.share, 'start')
+    .mockImplementationOnce(() => services.text.getText(1));
+  await services.start();
+  expect(services.database.wasReset).toBe(true);
+});
+
+test('replaces a corrupt database although a service fails to stop', async () => {
+  const app = await createTestServices();
+  await overwriteTable(app, 'textLines');
+  const {services} = await app.restart({isStarted: true});
+  jest
+    .spyOn(services.widgets, 'stop')
+    .mockRejectedValueOnce(new Error('The service failed to stop'));
+  await Promise.allSettled([services.text.getText(1)]);
+  await waitUntil(() => expect(services.database.wasReset).toBe(true));
+});
+
 test('refuses a database of a newer schema version', async () => {
   const app = await createTestServices();
   await app.services.database.execute('PRAGMA user_version = 999');
