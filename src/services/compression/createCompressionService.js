@@ -11,6 +11,10 @@ const PREVIEW_ITEM_COUNT = 4;
 // A listing changes the library once per page, and each refresh totals the whole library.
 const LIBRARY_REFRESH_INTERVAL_MS = 2000;
 
+// The size of an asset changes when iCloud evicts its original.
+const isEditedCopy = (copy, job) =>
+  !copy.isCloudOnly && copy.bytes !== job.resultBytes;
+
 /** Compresses videos and photos. `kind` is 'video' or 'photo', and each kind has one batch of jobs at a time. */
 export function createCompressionService({
   platform,
@@ -105,7 +109,7 @@ export function createCompressionService({
     });
   }
 
-  /** Withdraws the replacement of each original that was edited or whose copy is gone. */
+  /** Withdraws the replacement of each original that was edited, or whose copy was edited or is gone. */
   async function withdrawUnsafeReplacements(kind) {
     const jobs = await jobRepository.listAwaitingTrash(kind);
     const items = await library.refreshItems(
@@ -114,13 +118,17 @@ export function createCompressionService({
     const itemsByAssetId = keyBy(items, item => item.assetId);
     for (const job of jobs) {
       const original = itemsByAssetId[job.assetId];
-      if (!itemsByAssetId[job.resultAssetId]) {
+      const copy = itemsByAssetId[job.resultAssetId];
+      if (!copy) {
         await jobRepository.updateJob(job.jobId, {
           status: 'failed',
           reason: FailureReason.RESULT_MISSING,
           resultAssetId: null,
         });
-      } else if (original && original.mediaId !== job.originalMediaId) {
+      } else if (
+        original &&
+        (original.mediaId !== job.originalMediaId || isEditedCopy(copy, job))
+      ) {
         await jobRepository.updateJob(job.jobId, {keepOriginal: true});
       }
     }

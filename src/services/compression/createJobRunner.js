@@ -88,8 +88,7 @@ export function createJobRunner({platform, library, grouping, jobRepository}) {
     return resultAssetId;
   }
 
-  /** Completes `job`, or throws. `options` is `{workDirectory, onProgress, signal}`. */
-  async function runJob(job, options) {
+  async function requireUnchangedOriginal(job) {
     const [item] = await library.refreshItems([job.assetId]);
     // An edit gives an item a new mediaId.
     if (item?.mediaId !== job.originalMediaId) {
@@ -98,11 +97,19 @@ export function createJobRunner({platform, library, grouping, jobRepository}) {
         `Asset ${job.assetId} was edited or removed after it was queued`,
       );
     }
+    return item;
+  }
+
+  /** Completes `job`, or throws. `options` is `{workDirectory, onProgress, signal}`. */
+  async function runJob(job, options) {
+    const queuedItem = await requireUnchangedOriginal(job);
     await assertFreeSpace(job);
-    const result = await writeResult(item, options);
+    const result = await writeResult(queuedItem, options);
     if (options.signal.aborted) {
       throw createError(ErrorCode.CANCELLED, `Job ${job.jobId} was cancelled`);
     }
+    // The copy of an item that was trashed or moved to the vault during encoding must not enter the gallery.
+    const item = await requireUnchangedOriginal(job);
     // recoverJob identifies the copy by its size if the process ends during the import.
     await jobRepository.updateJob(job.jobId, {resultBytes: result.bytes});
     const resultAssetId = await importResult(item, result);

@@ -5,6 +5,7 @@ import {
 } from '../../support/compressionFixtures';
 import {createTestServices} from '../../support/createTestServices';
 import {createPhoto, PHOTOS} from '../../support/images';
+import {createVaultApp} from '../../support/vaultFixtures';
 
 async function createPhotoAsset() {
   return {data: await createPhoto(PHOTOS.forest, {width: 1600, quality: 100})};
@@ -86,6 +87,31 @@ test('keeps an original that was edited in the meantime', async () => {
   await compression.trashOriginals('video');
 
   expect(controls.listTrashedAssetIds()).toEqual([jobs[1].assetId]);
+});
+
+test('keeps an original whose copy was trimmed in the meantime', async () => {
+  const {compression, controls, jobs} = await compressTwoVideos();
+  controls.updateAsset(jobs[0].resultAssetId, {
+    data: createVideoAsset({movie: {mediaBytes: 1e6}}).data,
+  });
+
+  await compression.trashOriginals('video');
+
+  expect(controls.listTrashedAssetIds()).toEqual([jobs[1].assetId]);
+});
+
+test('adds no copy of a video that moved to the vault during its job', async () => {
+  const app = await createVaultApp({assets: [createVideoAsset()]});
+  const transcode = mockTranscoder(app);
+  const writeOutput = transcode.getMockImplementation();
+  transcode.mockImplementation(async request => {
+    await app.services.vault.moveAssets(app.assetIds);
+    await writeOutput(request);
+  });
+
+  await compressCandidates(app, 'video');
+
+  expect(app.controls.listAssetIds()).toEqual([]);
 });
 
 test('does not group a kept pair as duplicates', async () => {
