@@ -1,5 +1,7 @@
-import {Mutex} from 'es-toolkit';
+import {Mutex, noop} from 'es-toolkit';
+import {createSubscriptionList} from '../../utils/createSubscriptionList';
 import {createError, ErrorCode} from '../../utils/errors';
+import {subscribeToForeground} from '../../utils/subscribeToForeground';
 import {createKeyManager} from './createKeyManager';
 import {createLockGuard} from './createLockGuard';
 import {createMover} from './createMover';
@@ -40,6 +42,7 @@ export function createVaultService({
     trash,
   });
   const mutex = new Mutex();
+  const subscriptions = createSubscriptionList();
   let status = {phase: 'loading', items: []};
   let session = null;
   let sessionClosure = Promise.resolve();
@@ -204,6 +207,12 @@ export function createVaultService({
 
     async start() {
       lockGuard.start();
+      // A background launch defers this step. After a failure the journal entry remains for the next attempt.
+      subscriptions.add(
+        subscribeToForeground(platform.lifecycle, () =>
+          runExclusively(mover.completeInterruptedMoves).catch(noop),
+        ),
+      );
       await runExclusively(async () => {
         await storage.removeTemporaryFiles();
         await mover.completeInterruptedMoves();
@@ -212,6 +221,7 @@ export function createVaultService({
 
     async stop() {
       lockGuard.stop();
+      subscriptions.clear();
       const closure = lock();
       await runExclusively(() => closure);
     },

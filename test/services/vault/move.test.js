@@ -11,6 +11,7 @@ import {
   readVaultItem,
   TAKEN_AT,
 } from '../../support/vaultFixtures';
+import {waitUntil} from '../../support/waitUntil';
 
 async function createGallery(photoFields, options) {
   const photo = await createNoisePhoto(photoFields);
@@ -216,6 +217,25 @@ test('keeps one item when an original is recovered from the Trash and moved agai
   expect(await moveAssets()).toMatchObject({completedCount: 1});
 
   expect(listVaultItems(app)).toHaveLength(1);
+});
+
+test('erases the data of an interrupted move when a background launch comes to the foreground', async () => {
+  const {app, moveAssets} = await createGallery({
+    fileName: 'secret-name.jpg',
+    assetId: '7',
+  });
+  app.controls.setDialogAnswer('trash', null);
+  moveAssets();
+  await app.controls.waitForDialog('trash');
+  await app.kill();
+  app.controls.removeAssets(app.assetIds);
+  await app.restart({isStarted: true, lifecycleState: 'background'});
+
+  app.controls.update({lifecycleState: 'active'});
+
+  await waitUntil(() =>
+    expect(findFilesContaining(app, 'secret-name.jpg')).toEqual([]),
+  );
 });
 
 test('reports progress that rises to 1', async () => {
