@@ -52,12 +52,9 @@ export function extractFilters(query, now) {
 
   /** Removes the first whole-word match of `pattern` and returns it. */
   function takeMatch(pattern) {
-    const match = new RegExp(`(?:^|\\s)(${pattern})[,.!?]?(?=\\s|$)`).exec(
-      remainingQuery,
-    );
-    remainingQuery = match
-      ? remainingQuery.replace(match[0], ' ')
-      : remainingQuery;
+    const wordPattern = new RegExp(`(?:^|\\s)(${pattern})[,.!?]?(?=\\s|$)`);
+    const match = wordPattern.exec(remainingQuery);
+    remainingQuery = remainingQuery.replace(wordPattern, ' ');
     return match?.[1];
   }
 

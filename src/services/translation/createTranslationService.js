@@ -1,5 +1,6 @@
 import {maxBy, memoize, uniq} from 'es-toolkit';
 import {getTranslationPackId} from '../packs/packSchemas';
+import {extractFilters} from '../search/extractFilters';
 import {listQueryLanguages} from './listQueryLanguages';
 import {foldText} from './splitUnits';
 import {translateWithTable} from './translateWithTable';
@@ -26,8 +27,14 @@ export function createTranslationService({platform, packs, content}) {
     return readTable(`${directory}/${metadata.tableFile}`);
   }
 
-  const isEnglish = async query =>
-    (await content.parseQuery(query)).unknownWords.length === 0;
+  async function isEnglish(query) {
+    const {remainingQuery} = extractFilters(query, platform.clock.now());
+    return (await content.parseQuery(remainingQuery)).unknownWords.length === 0;
+  }
+
+  /** Dropping filler words can be the whole translation, as in "Fotos von 2024". */
+  const isSearchable = async ({hasMatch, englishQuery}) =>
+    hasMatch || (englishQuery !== '' && (await isEnglish(englishQuery)));
 
   return {
     /** `missingLanguage` names the language whose pack would be needed to translate `query`. */
@@ -47,7 +54,10 @@ export function createTranslationService({platform, packs, content}) {
         // A query that is valid English yields only to an exact word of the expected language.
         const isCertain =
           translation.hasExactMatch && language === expectedLanguage;
-        if (translation.hasMatch && (isCertain || !(await isEnglish(query)))) {
+        if (
+          isCertain ||
+          (!(await isEnglish(query)) && (await isSearchable(translation)))
+        ) {
           translations.push(translation);
         }
       }

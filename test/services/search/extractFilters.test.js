@@ -39,3 +39,9 @@ test.each(['marina', 'AB2024', '2024.50'])(
     expect(extractFilters(query, NOW).hasFilters).toBe(false);
   },
 );
+
+test('leaves intact an earlier word that starts like the filter', () => {
+  expect(extractFilters('tree decorations dec', NOW).remainingQuery).toBe(
+    'tree decorations',
+  );
+});
