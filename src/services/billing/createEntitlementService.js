@@ -1,5 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import {withTimeout} from 'es-toolkit';
+import {noop, withTimeout} from 'es-toolkit';
 import {createSubscriptionList} from '../../utils/createSubscriptionList';
 import {createError, ErrorCode} from '../../utils/errors';
 import {subscribeToForeground} from '../../utils/subscribeToForeground';
@@ -44,7 +44,8 @@ export function createEntitlementService({platform, events}) {
     saveCount++;
     cache = {isPro: isActive, product, expiresAt, lastCheckedAt: clock.now()};
     emitChange();
-    await keyValueStore.setItem(CACHE_KEY, JSON.stringify(cache));
+    // A full disk must not report a paid purchase as failed. The next refresh writes the cache again.
+    await keyValueStore.setItem(CACHE_KEY, JSON.stringify(cache)).catch(noop);
   }
 
   /** Asks the store. When it does not answer, the cache stays and only its expiry is re-evaluated. */

@@ -1,5 +1,6 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {STORE_TIMEOUT_MS} from '../../../src/services/billing/createEntitlementService';
+import {createError, ErrorCode} from '../../../src/utils/errors';
 import {createTestServices} from '../../support/createTestServices';
 import {waitUntil} from '../../support/waitUntil';
 
@@ -87,4 +88,12 @@ test('rejects with STORE_UNAVAILABLE when the store exceeds the timeout', async 
   const offers = services.entitlement.getOffers();
   jest.advanceTimersByTime(STORE_TIMEOUT_MS);
   await expect(offers).rejects.toMatchObject({code: 'STORE_UNAVAILABLE'});
+});
+
+test('reports a purchase as made when the disk is too full to cache it', async () => {
+  const {services, platform} = await createTestServices();
+  jest
+    .spyOn(platform.keyValueStore, 'setItem')
+    .mockRejectedValue(createError(ErrorCode.DISK_FULL, 'The disk is full'));
+  expect(await services.entitlement.purchase('yearly')).toBe('purchased');
 });
