@@ -56,6 +56,7 @@ export function buildRotatorGraph() {
   return serializeModel(graph);
 }
 
+/** Adds the network's normalized input, and the output `contrast`: the image's range of values, 0–1. */
 function addDetectorInput(graph) {
   const planes = graph.addCast(
     addChannels(graph, addCrop(graph), [2, 1, 0]),
@@ -68,7 +69,17 @@ function addDetectorInput(graph) {
   const resized = graph.addNode('Resize', [planes, '', '', dims], {
     mode: 'linear',
   });
-  const {stretched} = addContrastStretch(graph, resized, MIN_DETECTOR_RANGE);
+  const {stretched, range} = addContrastStretch(
+    graph,
+    resized,
+    MIN_DETECTOR_RANGE,
+  );
+  graph.addOutput(
+    'contrast',
+    'FLOAT',
+    [1],
+    graph.addNode('Div', [graph.addReshape(range, [1]), 255]),
+  );
   const centered = graph.addNode('Sub', [
     stretched,
     graph.addConstant(IMAGENET_MEANS, [1, 3, 1, 1]),

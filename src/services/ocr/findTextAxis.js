@@ -12,19 +12,21 @@ const CLOSE_UP_PIXEL_COUNT = 70000;
 const CLOSE_UP_FRACTION = 0.36;
 // Print that is too small for the thumbnail forms no line, but leaves a trace far above that of plain scenery.
 const MIN_PEAK_PROBABILITY = 3e-7;
+const MAX_DIM_CONTRAST = 0.5;
 // Text lengths are measured in line heights.
-const MIN_THUMBNAIL_TEXT_LENGTH = 6;
-const MIN_CLOSE_UP_TEXT_LENGTH = 2.5;
+const CLEAR_TEXT_LENGTH = 6;
+const MIN_TEXT_LENGTH = 2.5;
 
 async function detectText(models, image, pixelCount, viewAngle) {
   const view = enclosePoints(getCorners(getImageBox(image)), viewAngle);
-  const {boxes, peak} = await models.detectLines(
+  const {boxes, peak, contrast} = await models.detectLines(
     image,
     view,
     getScale(image, pixelCount),
   );
   return {
     peak,
+    contrast,
     axis: findDominantAxis(boxes),
     textLength: sumBy(boxes, box => box.width / box.height),
   };
@@ -58,8 +60,20 @@ export async function findTextAxis(models, gallery, item, region) {
     THUMBNAIL_PIXEL_COUNT,
     0,
   );
-  if (thumbnail.textLength >= MIN_THUMBNAIL_TEXT_LENGTH) {
+  if (thumbnail.textLength >= CLEAR_TEXT_LENGTH) {
     return thumbnail.axis;
+  }
+  // In a dim photo, vertical text can leave no trace at all.
+  if (thumbnail.contrast <= MAX_DIM_CONTRAST) {
+    const turned = await detectText(
+      models,
+      thumbnailImage,
+      THUMBNAIL_PIXEL_COUNT,
+      Math.PI / 2,
+    );
+    if (turned.textLength >= MIN_TEXT_LENGTH) {
+      return turned.axis;
+    }
   }
   if (thumbnail.peak.probability < MIN_PEAK_PROBABILITY) {
     return null;
@@ -78,12 +92,10 @@ export async function findTextAxis(models, gallery, item, region) {
       CLOSE_UP_PIXEL_COUNT,
       viewAngle,
     );
-    if (closeUp.textLength >= MIN_CLOSE_UP_TEXT_LENGTH) {
+    if (closeUp.textLength >= MIN_TEXT_LENGTH) {
       return closeUp.axis;
     }
   }
   // One large word does not fit in the close-up.
-  return thumbnail.textLength >= MIN_CLOSE_UP_TEXT_LENGTH
-    ? thumbnail.axis
-    : null;
+  return thumbnail.textLength >= MIN_TEXT_LENGTH ? thumbnail.axis : null;
 }

@@ -169,6 +169,7 @@ export async function loadOcrModels(platform, {directory, metadata}) {
       boxes: findLineBoxes(decodeRuns(outputs, size.width)).map(box =>
         projectBox(box, size, view),
       ),
+      contrast: outputs.contrast.data[0],
       peak: {
         x: ((peakCell % columnCount) + 0.5) / columnCount,
         y:
@@ -180,8 +181,8 @@ export async function loadOcrModels(platform, {directory, metadata}) {
   }
 
   /**
-   * Detects text inside the box `view`, resized by `scale`. Returns the lines' `boxes` in image coordinates
-   * and the most text-like point, `peak`, in fractions of the view.
+   * Detects text inside the box `view`, resized by `scale`. Returns the lines' `boxes` in image coordinates,
+   * the view's `contrast` (0–1) and its most text-like point, `peak`, in fractions of the view.
    */
   async function detectLines(image, view, scale) {
     if (view.angle === 0) {

@@ -12,8 +12,16 @@ function sortByLength(boxes) {
   return [...boxes].sort((first, second) => second.width - first.width);
 }
 
+// An upside-down passport filler "<" reads as a confident ">", which must not count as legible text.
+function countCharacters(text) {
+  return text.replace(/>/g, '').length;
+}
+
 function scoreLines(lines) {
-  return sumBy(lines, ({text, confidence}) => text.length * confidence ** 4);
+  return sumBy(
+    lines,
+    ({text, confidence}) => countCharacters(text) * confidence ** 4,
+  );
 }
 
 function isCertain(lines) {

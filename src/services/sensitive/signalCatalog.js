@@ -41,9 +41,9 @@ export const SIGNAL_CATALOG = {
     },
     support: [
       'numberProminence',
-      'numberOnColor',
+      'printOnColor',
       'expiryBelowNumber',
-      'nameBelowNumber',
+      'holderName',
       'expiryLabel',
       'cardBrand',
       'cardWords',

@@ -1,4 +1,4 @@
-import {meanBy, medianBy} from 'es-toolkit';
+import {medianBy} from 'es-toolkit';
 import {createPhraseCounter, scaleToUnit} from '../matchPhrases';
 import {
   CARD_BACK_PHRASES,
@@ -19,46 +19,42 @@ const countOtherNumberPhrases = createPhraseCounter(OTHER_NUMBER_PHRASES);
 
 // A month and year that are not part of a full date. Specimens and blank templates show 00/00.
 const EXPIRY_PATTERN =
-  /(?:^|[^\d/])(?:[0o]?[\do]|1[0-2]) ?\/ ?(?:20)?[\do]{2}(?![\d/])/;
+  /(?:^|[^\d/])(?:[0o]?[\do]|1[0-2]) ?\/ ?(?:20)?[\do]{2}(?![\d/])/i;
 const MASKED_NUMBER_PATTERN =
   /(?:[*•●·#]{2,}|x{4,}|\.{4,})[ -]*\d{4}\b|ending (?:in|with) ?\d{4}/;
+const MAX_FACE_LINE_COUNT = 6;
 const HOLDER_NAME_PATTERN = /^[A-Z][A-Z.]*(?: [A-Z.]+){1,3}$|^[A-Z]{6,22}$/;
 
-function isBelow(segment, anchor, maxLineCount) {
-  return (
-    segment.y > anchor.y + anchor.height / 2 &&
-    segment.y - anchor.y < maxLineCount * anchor.height
+function hasSegmentBelow(page, anchor, pattern) {
+  return page.segments.some(
+    ({y, text}) =>
+      y > anchor.y + anchor.height / 2 &&
+      y - anchor.y < MAX_FACE_LINE_COUNT * anchor.height &&
+      pattern.test(text),
   );
 }
 
 function measureNumber(page, number) {
-  if (!number) {
-    return {};
-  }
   const [anchor] = number.segments;
-  const nearbySegments = page.segments.filter(segment =>
-    isBelow(segment, anchor, 6),
-  );
-  const darkness = 1 - meanBy(number.segments, segment => segment.brightness);
-  const saturation = meanBy(number.segments, segment => segment.saturation);
   const relativeHeight =
     anchor.height / medianBy(page.segments, segment => segment.height);
   return {
     numberLayout: number.layoutScore,
     numberChecksum: Number(number.isValid),
     numberIssuer: Number(number.hasIssuer) * number.layoutScore,
-
     numberProminence: scaleToUnit(relativeHeight, 0.9, 1.4),
-    numberOnColor: Math.max(
-      scaleToUnit(darkness, 0.35, 0.6),
-      scaleToUnit(saturation, 0.08, 0.25),
+    expiryBelowNumber: Number(hasSegmentBelow(page, anchor, EXPIRY_PATTERN)),
+  };
+}
+
+/** Measures the surroundings of `anchor`: the number, or the expiry date when the number is hidden. */
+function measureFace(page, anchor) {
+  return {
+    printOnColor: Math.max(
+      scaleToUnit(1 - anchor.brightness, 0.35, 0.6),
+      scaleToUnit(anchor.saturation, 0.08, 0.25),
     ),
-    expiryBelowNumber: Number(
-      nearbySegments.some(segment => EXPIRY_PATTERN.test(segment.folded)),
-    ),
-    nameBelowNumber: Number(
-      nearbySegments.some(segment => HOLDER_NAME_PATTERN.test(segment.text)),
-    ),
+    holderName: Number(hasSegmentBelow(page, anchor, HOLDER_NAME_PATTERN)),
   };
 }
 
@@ -79,20 +75,22 @@ export function measureCardSignals(page) {
   const manyNumbers = scaleToUnit(numberRowCount, 2, 5);
   const hasOtherExplanation = receiptWords + otherNumberWords + manyNumbers > 0;
 
-  const expiryDate = Number(
-    page.segments.some(segment => EXPIRY_PATTERN.test(segment.folded)),
+  const expirySegment = page.segments.find(segment =>
+    EXPIRY_PATTERN.test(segment.text),
   );
+  const faceAnchor = numbers[0]?.segments[0] ?? expirySegment;
   const cardBackWords = scaleToUnit(countBackPhrases(page.letters), 0, 2);
   const hasBareCode =
     cardBackWords > 0 &&
     page.segments.some(segment => /^(?:\d{4} ?)?\d{3}$/.test(segment.text));
   return {
-    ...measureNumber(page, numbers[0]),
+    ...(numbers.length > 0 && measureNumber(page, numbers[0])),
+    ...(faceAnchor && measureFace(page, faceAnchor)),
 
     unexplainedNumber: Number(
       numbers[0]?.layoutScore >= GROUPED_LAYOUT_SCORE && !hasOtherExplanation,
     ),
-    expiryDate,
+    expiryDate: Number(expirySegment !== undefined),
 
     expiryLabel: Number(countExpiryPhrases(page.labelLetters) > 0),
     cardBrand,
