@@ -181,9 +181,10 @@ export function createIndexingService(services) {
     }
   }
 
-  /** Ends the current run after its item, because the stages or the queue changed. */
+  /** Ends the current run after its item, because the stages or the queue changed. A new pack can fix failed items. */
   function restartIndexing() {
     isRunOutdated = true;
+    shouldRetryFailedItems = true;
     return indexingTask.run();
   }
 

@@ -128,6 +128,22 @@ test('retries an item that timed out at the next launch', async () => {
   expect(fileNames).toEqual(['deer.jpg']);
 });
 
+test('retries a failed item after the pack is downloaded again', async () => {
+  const app = await createApp();
+  const {content, indexing, packs} = app.services;
+  await app.services.start();
+  await scanAndIndex(app);
+  jest
+    .spyOn(content, 'indexItem')
+    .mockRejectedValue(new Error('The model is damaged'));
+  await indexing.rebuildIndex();
+  content.indexItem.mockRestore();
+  const fileNames = observeEmbeddings(app);
+  await packs.downloadPack('search');
+  await indexing.runIndexing();
+  expect(fileNames).toHaveLength(3);
+});
+
 test('leaves the items pending when the disk is full', async () => {
   const app = await createApp();
   observeEmbeddings(app, () =>
