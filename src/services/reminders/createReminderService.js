@@ -1,3 +1,4 @@
+import {isSameDay} from 'date-fns/isSameDay';
 import {createSerialTask} from '../../utils/createSerialTask';
 import {createSubscriptionList} from '../../utils/createSubscriptionList';
 import {CLEAN_URL} from '../../utils/deepLinks';
@@ -28,11 +29,12 @@ export function createReminderService({
   const reminderTask = createSerialTask(updateReminder);
   const refreshRequester = createRefreshRequester(reminderTask);
 
+  const readScheduledTime = async () =>
+    JSON.parse(await keyValueStore.getItem(SCHEDULED_AT_KEY));
+
   /** A delivery time in the future means that the clock was set back, so the week restarts now. */
   async function recordDelivery() {
-    const scheduledAt = JSON.parse(
-      await keyValueStore.getItem(SCHEDULED_AT_KEY),
-    );
+    const scheduledAt = await readScheduledTime();
     const wasDelivered =
       scheduledAt !== null && !(await notifications.hasPendingReminder());
     const {lastReminderAt} = settings.getSettings();
@@ -79,15 +81,26 @@ export function createReminderService({
     };
   }
 
+  async function scheduleReminder(reminder) {
+    const scheduledAt = await readScheduledTime();
+    const now = clock.now();
+    // Android defers a due notification while the device is idle. Replacing it would skip the week.
+    if (
+      scheduledAt !== null &&
+      scheduledAt <= now &&
+      isSameDay(scheduledAt, now)
+    ) {
+      return;
+    }
+    await notifications.scheduleReminder(reminder);
+    await keyValueStore.setItem(SCHEDULED_AT_KEY, JSON.stringify(reminder.at));
+  }
+
   async function updateReminder() {
     await recordDelivery();
     const reminder = await planReminder();
     if (reminder) {
-      await notifications.scheduleReminder(reminder);
-      await keyValueStore.setItem(
-        SCHEDULED_AT_KEY,
-        JSON.stringify(reminder.at),
-      );
+      await scheduleReminder(reminder);
     } else {
       await keyValueStore.removeItem(SCHEDULED_AT_KEY);
       await notifications.cancelReminder();

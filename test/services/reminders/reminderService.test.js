@@ -1,4 +1,8 @@
-import {millisecondsInDay, millisecondsInWeek} from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 import fc from 'fast-check';
 import {getNextReminderTime} from '../../../src/services/reminders/getNextReminderTime';
 import {createTestServices} from '../../support/createTestServices';
@@ -37,6 +41,16 @@ test('schedules nothing when notifications are denied', async () => {
   expect(
     getPendingReminder(await createApp({notificationAccess: 'denied'})),
   ).toBeNull();
+});
+
+test('does not replace a reminder that the system delivers late', async () => {
+  const {services, platform, controls} = await createApp();
+  const {notifications} = platform;
+  jest.spyOn(notifications, 'hasPendingReminder').mockResolvedValue(true);
+  jest.spyOn(notifications, 'scheduleReminder');
+  controls.setTime(SUNDAY_AT_ELEVEN + 10 * millisecondsInMinute);
+  await services.reminders.updateReminder();
+  expect(notifications.scheduleReminder).not.toHaveBeenCalled();
 });
 
 test('cancels the reminder when Pro lapses', async () => {
