@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingTop: 2,
+    paddingTop: 6,
   },
   indicator: {
     width: 56,

@@ -1,4 +1,4 @@
-import {typography} from '../../../src/styles/theme';
+import {StyleSheet, Text, TextInput} from 'react-native';
 import {DEFAULT_PHONE_SIZE, PHONE_SIZES} from '../phoneSizes';
 
 const query = new URLSearchParams(location.search);
@@ -10,9 +10,22 @@ document.documentElement.style.setProperty(
   `${bottomInset}px`,
 );
 
-// react-native-web has no font scale, so the type scale is enlarged before the app's modules read it.
 const textScale = Number(query.get('textScale') ?? 1);
-for (const variant of Object.values(typography)) {
-  variant.fontSize *= textScale;
-  variant.lineHeight *= textScale;
+
+function getScaledMetrics({style, maxFontSizeMultiplier = Infinity}) {
+  const {fontSize, lineHeight} = StyleSheet.flatten(style);
+  const scale = Math.min(textScale, maxFontSizeMultiplier);
+  return {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+}
+
+// react-native-web has no font scale, so its two text components are wrapped to apply one as a phone does.
+if (textScale !== 1) {
+  for (const component of [Text, TextInput]) {
+    const {render} = component;
+    component.render = (props, ref) =>
+      render({...props, style: [props.style, getScaledMetrics(props)]}, ref);
+  }
 }

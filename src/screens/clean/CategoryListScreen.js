@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import SelectAllButton from '../../components/SelectAllButton';
 import {sumBytes, useCategoryReview} from '../../hooks/clean/useCategoryReview';
 import {useCountAndSize} from '../../hooks/clean/useCountAndSize';
 import {useFormat} from '../../hooks/useFormat';
@@ -26,7 +27,7 @@ export default function CategoryListScreen({navigation, route}) {
   const review = useCategoryReview(category);
   const {entries} = review;
   const selection = useSelection(entries);
-  const {selectedItems, isAllSelected} = selection;
+  const {selectedItems} = selection;
   const hasEntries = entries.length > 0;
 
   const listHeader = (
@@ -80,17 +81,7 @@ export default function CategoryListScreen({navigation, route}) {
         subtitle={
           hasEntries && formatCountAndSize(entries.length, review.totalBytes)
         }>
-        {hasEntries && (
-          <Button
-            variant="text"
-            isCompact
-            label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
-            onPress={
-              isAllSelected ? selection.clearSelection : selection.selectAll
-            }
-            style={styles.selectAll}
-          />
-        )}
+        {hasEntries && <SelectAllButton selection={selection} />}
       </ScreenHeader>
       <QueryView query={review.entriesQuery}>
         {() =>
@@ -107,7 +98,6 @@ export default function CategoryListScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  selectAll: {maxWidth: '40%', paddingHorizontal: spacing.md},
   listHeader: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -6,6 +6,8 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
+import SelectAllButton from '../../components/SelectAllButton';
+import SelectionHeader from '../../components/SelectionHeader';
 import {useFormat} from '../../hooks/useFormat';
 import {useSelection} from '../../hooks/useSelection';
 import {MAX_BATCH_SIZE} from '../../services/compression/compressionPolicy';
@@ -25,14 +27,8 @@ function sumSizes(candidates) {
 export default function CandidateList({kind, candidates, onStart}) {
   const {t} = useTranslation();
   const {formatBytes} = useFormat();
-  const {
-    selectedKeys,
-    selectedItems,
-    isAllSelected,
-    toggleItem,
-    selectAll,
-    clearSelection,
-  } = useSelection(candidates);
+  const selection = useSelection(candidates);
+  const {selectedKeys, selectedItems, toggleItem} = selection;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const count = selectedItems.length;
   const selectedSizes = sumSizes(selectedItems);
@@ -43,33 +39,32 @@ export default function CandidateList({kind, candidates, onStart}) {
   }
 
   const header = (
-    <View style={styles.header}>
-      <SavingCard
-        icon={ICON_BY_KIND[kind]}
-        label={t('compress.savingLabel')}
-        message={t(`compress.${kind}.promise`)}
-        {...sumSizes(candidates)}
-      />
-      {candidates.length === MAX_BATCH_SIZE && (
-        <AppText variant="footnote" color="textSecondary" style={styles.limit}>
-          {t('compress.listLimit')}
-        </AppText>
-      )}
-      <View style={styles.selection}>
-        <AppText variant="label" style={styles.count}>
-          {count > 0
-            ? t('common.selected', {count})
-            : t('common.items', {count: candidates.length})}
-        </AppText>
-        <Button
-          variant="text"
-          isCompact
-          label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
-          onPress={isAllSelected ? clearSelection : selectAll}
-          style={styles.selectAll}
+    <>
+      <View style={styles.summary}>
+        <SavingCard
+          icon={ICON_BY_KIND[kind]}
+          label={t('compress.savingLabel')}
+          message={t(`compress.${kind}.promise`)}
+          {...sumSizes(candidates)}
         />
+        {candidates.length === MAX_BATCH_SIZE && (
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            style={styles.limit}>
+            {t('compress.listLimit')}
+          </AppText>
+        )}
       </View>
-    </View>
+      <SelectionHeader
+        label={
+          count > 0
+            ? t('common.selected', {count})
+            : t('common.items', {count: candidates.length})
+        }>
+        <SelectAllButton selection={selection} />
+      </SelectionHeader>
+    </>
   );
 
   return (
@@ -121,15 +116,7 @@ export default function CandidateList({kind, candidates, onStart}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.lg},
+  summary: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
   limit: {marginTop: spacing.md},
-  selection: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginTop: spacing.xs,
-  },
-  count: {flex: 1},
-  selectAll: {paddingHorizontal: 0},
   footer: {padding: spacing.lg},
 });

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
+import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import PackDownloadButton from '../../components/PackDownloadButton';
@@ -15,7 +15,7 @@ export default function ModelsPage({onFinish}) {
   return (
     <OnboardingPage
       pageIndex={2}
-      icon={isReady ? Check : Search}
+      icon={isReady ? Check : Download}
       title={t(isReady ? 'onboarding.readyTitle' : 'packs.title')}
       message={t(isReady ? 'onboarding.readyMessage' : 'packs.message')}
       details={<PackDownloadStatus download={download} />}>

@@ -1,11 +1,14 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
-import Illustration from '../../components/Illustration';
+import Illustration, {ASPECT_RATIO} from '../../components/Illustration';
 import {colors, radii, spacing} from '../../styles/theme';
 
-export const PAGE_COUNT = 3;
+const ILLUSTRATION_LAYOUTS = ['stack', 'grid', 'search'];
+const PAGE_COUNT = ILLUSTRATION_LAYOUTS.length;
+const MAX_ILLUSTRATION_WIDTH = 420;
 
 /** An illustration over a bottom panel with page dots. `details` go under the message and `children` are the actions. */
 export default function OnboardingPage({
@@ -19,23 +22,35 @@ export default function OnboardingPage({
 }) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {width, height} = useWindowDimensions();
+  const [illustrationWidth, setIllustrationWidth] = useState(0);
+
+  const fitIllustration = ({nativeEvent: {layout}}) =>
+    setIllustrationWidth(
+      Math.min(
+        layout.width,
+        layout.height * ASPECT_RATIO,
+        MAX_ILLUSTRATION_WIDTH,
+      ),
+    );
 
   return (
     <ScrollView
       style={styles.page}
       contentContainerStyle={styles.content}
       bounces={false}>
-      <View style={[styles.visual, {paddingTop: insets.top}]}>
-        <Illustration
-          icon={icon}
-          tone={tone}
-          width={Math.min(
-            width - spacing.xxl,
-            Math.max((height - 470) * 1.1, 120),
-            380,
+      <View
+        style={[styles.visual, {marginTop: insets.top}]}
+        onLayout={fitIllustration}>
+        <View style={styles.illustration}>
+          {illustrationWidth > 0 && (
+            <Illustration
+              icon={icon}
+              tone={tone}
+              layout={ILLUSTRATION_LAYOUTS[pageIndex]}
+              width={illustrationWidth}
+            />
           )}
-        />
+        </View>
       </View>
       <View style={[styles.panel, {paddingBottom: insets.bottom + spacing.lg}]}>
         <View
@@ -66,7 +81,12 @@ export default function OnboardingPage({
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.background},
   content: {flexGrow: 1},
-  visual: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  visual: {minHeight: 110, flexGrow: 1},
+  illustration: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   panel: {
     gap: spacing.md,
     padding: spacing.xl,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useBackHandler} from '../../hooks/useBackHandler';
 import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
 import AccessPage from './AccessPage';
@@ -12,6 +13,12 @@ export default function OnboardingScreen() {
   const hasAccess = useSelector(state => state.access === 'granted');
   const [hasStarted, setHasStarted] = useState(false);
   const [hasSkippedAccess, setHasSkippedAccess] = useState(false);
+
+  useBackHandler(hasStarted, () =>
+    hasSkippedAccess && !hasAccess
+      ? setHasSkippedAccess(false)
+      : setHasStarted(false),
+  );
 
   if (!hasStarted) {
     return <WelcomePage onContinue={() => setHasStarted(true)} />;

@@ -1,3 +1,4 @@
+import Crown from 'lucide-react-native/icons/crown';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -7,10 +8,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/AppText';
 import FeatureList from '../../components/FeatureList';
 import Illustration from '../../components/Illustration';
-import Crown from 'lucide-react-native/icons/crown';
 import {useFormat} from '../../hooks/useFormat';
 import {useServiceQuery} from '../../hooks/useServiceQuery';
-import {spacing} from '../../styles/theme';
 
 const MIN_ILLUSTRATED_HEIGHT = 860;
 
@@ -32,7 +31,7 @@ export default function PaywallHeadline() {
     <>
       {hasIllustration && (
         <View style={styles.illustration}>
-          <Illustration icon={Crown} tone="pro" width={184} />
+          <Illustration icon={Crown} tone="pro" width={200} />
         </View>
       )}
       <AppText
@@ -51,5 +50,5 @@ export default function PaywallHeadline() {
 }
 
 const styles = StyleSheet.create({
-  illustration: {alignItems: 'center', marginTop: -spacing.md},
+  illustration: {alignItems: 'center'},
 });

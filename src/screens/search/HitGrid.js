@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import MediaGrid from '../../components/MediaGrid';
+import SelectionHeader from '../../components/SelectionHeader';
 import {useHitItems} from '../../hooks/search/useHitItems';
 import {useBackAction} from '../../hooks/useBackAction';
 import {useSelection} from '../../hooks/useSelection';
 import {useTrashFlow} from '../../hooks/useTrashFlow';
-import {spacing} from '../../styles/theme';
 import LockedResultsRow from './LockedResultsRow';
 import SelectionActions from './SelectionActions';
 
@@ -51,12 +49,12 @@ export default function HitGrid({hits, totalCount, notices, children}) {
   const header = (
     <>
       {notices}
-      <View style={styles.toolbar}>
-        <AppText variant="label" aria-live="polite" style={styles.count}>
-          {isSelecting
+      <SelectionHeader
+        label={
+          isSelecting
             ? t('common.selected', {count: selectedItems.length})
-            : t('search.results', {count: totalCount})}
-        </AppText>
+            : t('search.results', {count: totalCount})
+        }>
         {!isSelecting && children}
         <Button
           variant="text"
@@ -64,7 +62,7 @@ export default function HitGrid({hits, totalCount, notices, children}) {
           label={t(isSelecting ? 'common.cancel' : 'common.select')}
           onPress={() => setSelectionMode(!isSelecting)}
         />
-      </View>
+      </SelectionHeader>
     </>
   );
 
@@ -93,12 +91,3 @@ export default function HitGrid({hits, totalCount, notices, children}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: spacing.lg,
-  },
-  count: {flex: 1},
-});

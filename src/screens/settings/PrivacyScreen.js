@@ -1,13 +1,16 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wifi from 'lucide-react-native/icons/wifi';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Illustration from '../../components/Illustration';
 import LegalLinks from '../../components/LegalLinks';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import {spacing} from '../../styles/theme';
 import SettingsSection from './SettingsSection';
 
 const STATEMENT_ICONS = {
@@ -23,6 +26,9 @@ export default function PrivacyScreen() {
     <Screen>
       <ScreenHeader title={t('settings.privacy')} />
       <ScrollView>
+        <View style={styles.illustration}>
+          <Illustration icon={ShieldCheck} width={200} />
+        </View>
         {Object.entries(STATEMENT_ICONS).map(([name, icon]) => (
           <SettingsSection key={name}>
             <ListRow
@@ -37,3 +43,7 @@ export default function PrivacyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: {alignItems: 'center', marginBottom: spacing.lg},
+});

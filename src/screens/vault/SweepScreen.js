@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import AccessGate from '../../components/AccessGate';
 import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import SelectAllButton from '../../components/SelectAllButton';
 import {useSelection} from '../../hooks/useSelection';
 import {useServiceQuery} from '../../hooks/useServiceQuery';
 import {useServices} from '../../hooks/useServices';
@@ -34,14 +34,8 @@ function Sweep() {
     {refreshOn: ['sensitiveChanged', 'libraryChanged']},
   );
   const flags = query.data ?? NO_FLAGS;
-  const {
-    selectedKeys,
-    selectedItems: selectedFlags,
-    isAllSelected,
-    toggleItem,
-    selectAll,
-    clearSelection,
-  } = useSelection(flags, getAssetId);
+  const selection = useSelection(flags, getAssetId);
+  const {selectedKeys, selectedItems: selectedFlags, toggleItem} = selection;
   const [revealedFlag, setRevealedFlag] = useState(null);
   const dismissal = useMutation({
     mutationFn: dismissedFlags =>
@@ -79,15 +73,7 @@ function Sweep() {
   return (
     <>
       <ScreenHeader title={t('vault.sweep.title')}>
-        {flags.length > 0 && (
-          <Button
-            variant="text"
-            isCompact
-            label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
-            onPress={isAllSelected ? clearSelection : selectAll}
-            style={styles.headerAction}
-          />
-        )}
+        {flags.length > 0 && <SelectAllButton selection={selection} />}
       </ScreenHeader>
       <AccessGate>
         <QueryView query={query} skeletonHeights={[92, 92, 92, 92]}>
@@ -115,7 +101,3 @@ export default function SweepScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headerAction: {maxWidth: '42%'},
-});

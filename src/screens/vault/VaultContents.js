@@ -10,6 +10,7 @@ import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/ScreenHeader';
+import SelectAllButton from '../../components/SelectAllButton';
 import StateView from '../../components/StateView';
 import TabHeader from '../../components/TabHeader';
 import {useBackAction} from '../../hooks/useBackAction';
@@ -48,14 +49,8 @@ export default function VaultContents() {
   const navigation = useNavigation();
   const {vault} = useServices();
   const {items} = useVaultStatus();
-  const {
-    selectedKeys,
-    selectedItems,
-    isAllSelected,
-    toggleItem,
-    selectAll,
-    clearSelection,
-  } = useSelection(items, getItemId);
+  const selection = useSelection(items, getItemId);
+  const {selectedKeys, selectedItems, toggleItem, clearSelection} = selection;
   const [isSelecting, setIsSelecting] = useState(false);
   const [request, setRequest] = useState(null);
 
@@ -80,15 +75,18 @@ export default function VaultContents() {
     ? {
         selectedKeys,
         onPressItem: toggleItem,
-        actionLabel: t(
-          isAllSelected ? 'common.deselectAll' : 'common.selectAll',
-        ),
-        onAction: isAllSelected ? clearSelection : selectAll,
+        action: <SelectAllButton selection={selection} />,
       }
     : {
         onPressItem: openItem,
-        actionLabel: t('common.select'),
-        onAction: () => setIsSelecting(true),
+        action: (
+          <Button
+            variant="text"
+            isCompact
+            label={t('common.select')}
+            onPress={() => setIsSelecting(true)}
+          />
+        ),
       };
 
   return (

@@ -1,28 +1,22 @@
 import {FlashList} from '@shopify/flash-list';
 import {sumBy} from 'es-toolkit';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import {useFormat} from '../../hooks/useFormat';
-import {spacing} from '../../styles/theme';
+import SelectionHeader from '../../components/SelectionHeader';
+import {useCountAndSize} from '../../hooks/clean/useCountAndSize';
 import SweepCard from './SweepCard';
 import VaultTile from './VaultTile';
 
 const NO_POSITION_ANCHOR = {disabled: true};
 
-/** The items under the sweep card. They are selectable when `selectedKeys` is given. */
+/** The items under the sweep card. They are selectable when `selectedKeys` is given; `action` goes beside their count. */
 export default function VaultGrid({
   items,
   selectedKeys,
-  actionLabel,
-  onAction,
+  action,
   onPressItem,
   onLongPressItem,
 }) {
-  const {t} = useTranslation();
-  const {formatBytes} = useFormat();
+  const formatCountAndSize = useCountAndSize();
   const renderItem = useCallback(
     ({item}) => (
       <VaultTile
@@ -37,17 +31,13 @@ export default function VaultGrid({
   const header = (
     <>
       <SweepCard />
-      <View style={styles.summary}>
-        <AppText variant="footnote" color="textSecondary" style={styles.totals}>
-          {`${t('common.items', {count: items.length})} · ${formatBytes(sumBy(items, item => item.bytes))}`}
-        </AppText>
-        <Button
-          variant="text"
-          isCompact
-          label={actionLabel}
-          onPress={onAction}
-        />
-      </View>
+      <SelectionHeader
+        label={formatCountAndSize(
+          items.length,
+          sumBy(items, item => item.bytes),
+        )}>
+        {action}
+      </SelectionHeader>
     </>
   );
   return (
@@ -61,13 +51,3 @@ export default function VaultGrid({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: spacing.xs,
-    paddingStart: spacing.lg,
-  },
-  totals: {flex: 1},
-});

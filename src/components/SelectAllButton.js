@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Button from './Button';
+
+/** Selects every item of a `useSelection` result, or none when all are selected. */
+export default function SelectAllButton({selection}) {
+  const {t} = useTranslation();
+  const {isAllSelected, selectAll, clearSelection} = selection;
+  return (
+    <Button
+      variant="text"
+      isCompact
+      label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
+      onPress={isAllSelected ? clearSelection : selectAll}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {maxWidth: '45%'},
+});
