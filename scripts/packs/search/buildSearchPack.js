@@ -9,11 +9,14 @@ import {
 } from './encoder/addBackbones';
 import {addEmbedding} from './encoder/addEmbedding';
 import {readNetwork} from './encoder/denseNetwork';
+import {createInt8Precision} from './encoder/precision';
 import {createTextVectors} from './encoder/vectorLayout';
 import {createConcepts} from './vocabulary/createConcepts';
 import {createLexicon} from './vocabulary/createLexicon';
 import {loadImageNetClasses} from './vocabulary/loadImageNetClasses';
+import detectorRanges from './weights/detectorRanges.generated.json';
 
+const CLASSIFIER_SIZE = 192;
 const METADATA = {
   imageEncoder: {
     fileName: 'imageEncoder.onnx',
@@ -40,7 +43,10 @@ export async function loadSearchModel() {
 
 async function buildImageEncoder(searchModel) {
   const builder = new GraphBuilder();
-  const outputs = addBackbones(builder, await loadBackboneModels());
+  const outputs = addBackbones(builder, await loadBackboneModels(), {
+    classifierSize: CLASSIFIER_SIZE,
+    detectorPrecision: createInt8Precision(builder, detectorRanges),
+  });
   builder.addOutput(
     METADATA.imageEncoder.outputName,
     'FLOAT',

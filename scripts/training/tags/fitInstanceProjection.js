@@ -3,7 +3,7 @@ import {pickItems} from './createFastRandom';
 import {stackRows, trainNetwork} from './trainNetwork';
 
 const PAIR_COUNT = 256;
-const TEMPERATURE = 0.15;
+const TEMPERATURE = 0.2;
 
 /** Contrastive loss: each row of the batch's first half should be nearest to the same row of the second half. */
 function addLossGradient(builder, output) {

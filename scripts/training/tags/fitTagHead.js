@@ -2,26 +2,42 @@ import {countBy, meanBy, partition, sum} from 'es-toolkit';
 import {pickItems} from './createFastRandom';
 import {applyNetwork, stackRows, trainNetwork} from './trainNetwork';
 
-const MIN_POSITIVE_COUNT = 40;
-const MIN_AVERAGE_PRECISION = 0.25;
+const MIN_POSITIVE_COUNT = 18;
+const MIN_AVERAGE_PRECISION = 0.2;
 const VALIDATION_GROUP_INTERVAL = 5;
 const BATCH_SIZE = 256;
-// Descriptions omit much of what is visible, so the threshold is below one half.
-const THRESHOLD_PROBABILITY = 0.3;
-// In the descriptions these words mostly have another sense, as in "car park".
-const AMBIGUOUS_NAMES = ['bar', 'chain', 'crane', 'park', 'patio', 'pot'];
+// Descriptions omit much of what is visible, and a rare tag is underestimated.
+// The threshold's log odds are therefore below 0 and fall with the tag's prior.
+const THRESHOLD = {intercept: -0.4, slope: 0.2};
+// In the descriptions these have another sense ("car park") or stand only for
+// what has no more specific name.
+const AMBIGUOUS_NAMES = [
+  'bar',
+  'chain',
+  'crane',
+  'fan',
+  'guinea pig',
+  'pan',
+  'park',
+  'patio',
+  'pot',
+  'sport',
+  'animal',
+  'vehicle',
+];
 
 export const ARCHITECTURES = {
-  linear: {hiddenSizes: [], learningRate: 0.001, dropoutRate: 0.5},
-  'one hidden layer': {
-    hiddenSizes: [384],
-    learningRate: 0.001,
-    dropoutRate: 0.5,
-  },
+  linear: {hiddenSizes: [], stepCount: 900, weightDecay: 1},
+  'one hidden layer': {hiddenSizes: [256], stepCount: 900, weightDecay: 2},
 };
 
 const computeLogOdds = probability => Math.log(probability / (1 - probability));
 const isKnown = (sample, tag) => sample.knownTags?.includes(tag) ?? true;
+
+function computePriorLogOdds(samples, tag) {
+  const frequency = meanBy(samples, ({tags}) => Number(tags.includes(tag)));
+  return computeLogOdds(frequency + 1 / samples.length);
+}
 
 /** Concepts with enough photos. The detector already finds its own objects better. */
 export function selectTagNames(samples, concepts) {
@@ -59,17 +75,15 @@ export function trainTagLayers(samples, tagNames, architecture, random) {
   });
   const stackField = (batch, name) => stackRows(batch.map(row => row[name]));
   return trainNetwork({
-    stepCount: 900,
-    weightDecay: 1,
+    learningRate: 0.001,
+    dropoutRate: 0.5,
     ...architecture,
     sizes: [
       examples[0].features.length,
       ...architecture.hiddenSizes,
       tagNames.length,
     ],
-    outputBias: tagNames.map((_, tagId) =>
-      computeLogOdds(meanBy(examples, ({targets}) => targets[tagId]) + 1e-4),
-    ),
+    outputBias: tagNames.map(tag => computePriorLogOdds(samples, tag)),
     random,
     addLossGradient,
     createBatch() {
@@ -152,7 +166,10 @@ export async function fitTagHead(samples, concepts, random) {
   );
   const outputLayer = layers.at(-1);
   outputLayer.bias = outputLayer.bias.map(
-    value => value - computeLogOdds(THRESHOLD_PROBABILITY),
+    (value, tagId) =>
+      value -
+      THRESHOLD.intercept -
+      THRESHOLD.slope * computePriorLogOdds(samples, tagNames[tagId]),
   );
   return {tagNames, layers};
 }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import sharp from 'sharp';
 import {createRandom} from '../sensitive/createRandom';
 import {
   listBackgroundPaths,
@@ -13,6 +14,15 @@ import {joinFeatures} from './standardizeFeatures';
 
 const FONT_DIRECTORY = path.resolve(__dirname, '../../../build/tagFonts');
 const VARIANT_INTERVAL = 7;
+
+// WEAPD has files named .jpg in formats that sharp cannot read.
+const isDecodable = image =>
+  sharp(image)
+    .metadata()
+    .then(
+      () => true,
+      () => false,
+    );
 
 /**
  * Returns samples `{tags, knownTags, groupId, features}`. Every seventh also has
@@ -35,6 +45,9 @@ export async function loadTrainingSet(options, concepts) {
   const samples = [];
   for (const [index, {readImage, ...labels}] of sources.entries()) {
     const image = await readImage();
+    if (!(await isDecodable(image))) {
+      continue;
+    }
     const sample = {...labels, features: await extractFeatures(image)};
     if (index % VARIANT_INTERVAL === 0) {
       sample.variantFeatures = await extractFeatures(

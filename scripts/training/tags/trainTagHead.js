@@ -2,9 +2,11 @@ import {parseArgs} from 'node:util';
 import {writeNetwork} from '../../packs/search/encoder/denseNetwork';
 import {createCoreConcepts} from '../../packs/search/vocabulary/createConcepts';
 import {loadImageNetClasses} from '../../packs/search/vocabulary/loadImageNetClasses';
+import {calibrateDetector} from './calibrateDetector';
 import {createFastRandom} from './createFastRandom';
 import {fitInstanceProjection} from './fitInstanceProjection';
 import {fitTagHead} from './fitTagHead';
+import {listIaprSamples} from './listPhotoSamples';
 import {loadTrainingSet} from './loadTrainingSet';
 import {standardizeFeatures} from './standardizeFeatures';
 
@@ -24,6 +26,7 @@ async function trainTagHead({
     );
   }
   const concepts = createCoreConcepts(await loadImageNetClasses());
+  await calibrateDetector(listIaprSamples(iaprDirectory, concepts));
   const samples = await loadTrainingSet(
     {iaprDirectory, weatherDirectory, seed: SEED},
     concepts,

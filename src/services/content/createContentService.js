@@ -10,6 +10,16 @@ const MAX_SIMILAR_COUNT = 60;
 const DEFAULT_NEIGHBOR_COUNT = 8;
 const MIN_SUGGESTION_CANDIDATE_COUNT = 48;
 
+/** Gives each suggestion its best item that no earlier suggestion shows, if it has one. */
+function assignCovers(suggestions) {
+  const usedIds = new Set();
+  return suggestions.map(({name, count, mediaIds}) => {
+    const mediaId = mediaIds.find(id => !usedIds.has(id)) ?? mediaIds[0];
+    usedIds.add(mediaId);
+    return {name, count, mediaId};
+  });
+}
+
 /** Embeds photos and video frames, and finds them by concept or by likeness. */
 export function createContentService({platform, database, events, packs}) {
   const repository = createEmbeddingRepository(database);
@@ -98,18 +108,19 @@ export function createContentService({platform, database, events, packs}) {
       return hits.filter(hit => hit.mediaId !== mediaId);
     },
 
-    /** Concepts in this gallery that complete `prefix`, most frequent first, each with its best item. */
+    /** Concepts in this gallery that complete `prefix`, most frequent first, each with a cover item. */
     async suggestConcepts(prefix, limit) {
       const names = listCompletions(await getLexicon(), prefix).slice(
         0,
         Math.max(limit, MIN_SUGGESTION_CANDIDATE_COUNT),
       );
       const matches = await index.countMatches(await encodeConcepts(names));
-      return matches
+      const suggestions = matches
         .map((match, nameIndex) => ({name: names[nameIndex], ...match}))
         .filter(({count}) => count > 0)
         .sort((first, second) => second.count - first.count)
         .slice(0, limit);
+      return assignCovers(suggestions);
     },
 
     /** The item's cosine with each name; 0 for an unknown name or an item that is not indexed. */

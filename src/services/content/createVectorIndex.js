@@ -1,10 +1,11 @@
-import {Mutex, maxBy, sumBy} from 'es-toolkit';
+import {Mutex, sumBy} from 'es-toolkit';
 import {loadCodeMatrix} from './createCodeMatrix';
 import {createQueryFeeds, openRanker} from './openRanker';
 import {MIN_SEARCH_COSINE, computeCosine, quantizeVector} from './vectors';
 
 // The order of the first screens of results comes from the float32 vectors.
 const EXACT_HIT_COUNT = 120;
+const EXAMPLE_COUNT = 4;
 
 const compareHits = (first, second) => second.score - first.score;
 
@@ -49,7 +50,7 @@ export function createVectorIndex(platform, repository) {
       const results = await ranker.findNearestRows(
         block,
         createQueryFeeds(keys.map(key => queriesByKey.get(key))),
-        {minCosine: MIN_SEARCH_COSINE, limit: 1},
+        {minCosine: MIN_SEARCH_COSINE, limit: EXAMPLE_COUNT},
       );
       keys.forEach((key, index) => block.cache.set(key, results[index]));
     }
@@ -93,7 +94,7 @@ export function createVectorIndex(platform, repository) {
         );
       }),
 
-    /** For each query of the map, the `count` of search results and the `mediaId` of the best. */
+    /** For each query of the map, the `count` of search results and the `mediaIds` of the best few. */
     countMatches: queriesByKey =>
       runLoaded(async () => {
         for (const block of matrix.blocks) {
@@ -104,7 +105,10 @@ export function createVectorIndex(platform, repository) {
           const hits = results.flatMap(result => result.hits);
           return {
             count: sumBy(results, result => result.matchCount),
-            mediaId: maxBy(hits, hit => hit.score)?.mediaId,
+            mediaIds: hits
+              .sort(compareHits)
+              .slice(0, EXAMPLE_COUNT)
+              .map(hit => hit.mediaId),
           };
         });
       }),

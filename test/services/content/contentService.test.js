@@ -86,6 +86,17 @@ test('suggests only the completions that the gallery contains', async () => {
   ]);
 });
 
+test('gives the first two suggestions different covers', async () => {
+  const {content} = await indexPhotos({
+    small: await createPhoto(PHOTOS.bird, {width: 600}),
+    large: await createPhoto(PHOTOS.bird),
+  });
+
+  const [first, second] = await content.suggestConcepts('', 2);
+
+  expect(first.mediaId).not.toBe(second.mediaId);
+});
+
 test('stores a unit vector of 512 components', async () => {
   const {content, mediaIds} = await indexSamplePhotos('city');
 

@@ -2,6 +2,7 @@ import path from 'node:path';
 import {range} from 'es-toolkit';
 import {extractEfficientNet, extractSsdLite} from '../sourcePackages';
 import {createNodeConverter} from './createNodeConverter';
+import {createFloatPrecision} from './precision';
 import {readTfjsModel} from './readTfjsModel';
 
 export const INPUT_SIZE = 300;
@@ -15,7 +16,6 @@ export const BACKBONE_OUTPUT_SIZES = {
   colorGrid: 48,
 };
 
-const CLASSIFIER_SIZE = 224;
 const CLASSIFIER_SCOPE = 'StatefulPartitionedCall/model';
 const IMAGENET_MEAN = [123.675, 116.28, 103.53];
 const IMAGENET_DEVIATION = [58.395, 57.12, 57.375];
@@ -35,8 +35,9 @@ export async function loadBackboneModels() {
   };
 }
 
-function addClassifier(builder, model, pixels) {
-  const sizes = [1, 3, CLASSIFIER_SIZE, CLASSIFIER_SIZE];
+// EfficientNet stays in float32: 8-bit activations change its features by almost half their spread.
+function addClassifier(builder, model, pixels, inputSize) {
+  const sizes = [1, 3, inputSize, inputSize];
   const resized = builder.addNode(
     'Resize',
     [pixels, '', '', builder.addInt64Constant(sizes)],
@@ -49,12 +50,11 @@ function addClassifier(builder, model, pixels) {
     ]),
     builder.addConstant(IMAGENET_DEVIATION, [3, 1, 1]),
   ]);
-  const convertNode = createNodeConverter(
-    builder,
-    model,
-    `${CLASSIFIER_SCOPE}/tf_op_layer_RealDiv/RealDiv`,
-    normalized,
-  );
+  const convertNode = createNodeConverter(builder, model, {
+    inputName: `${CLASSIFIER_SCOPE}/tf_op_layer_RealDiv/RealDiv`,
+    inputTensor: normalized,
+    precision: createFloatPrecision(builder),
+  });
   const addVector = name =>
     builder.addNode('Flatten', [convertNode(`${CLASSIFIER_SCOPE}/${name}`)]);
   return {
@@ -65,17 +65,16 @@ function addClassifier(builder, model, pixels) {
 }
 
 /** Keeps the highest logit of each object over all anchors; boxes are not computed. */
-function addDetector(builder, model, pixels) {
+function addDetector(builder, model, pixels, precision) {
   const normalized = builder.addNode('Sub', [
     builder.addNode('Div', [pixels, 127.5]),
     1,
   ]);
-  const convertNode = createNodeConverter(
-    builder,
-    model,
-    'Preprocessor/sub',
-    normalized,
-  );
+  const convertNode = createNodeConverter(builder, model, {
+    inputName: 'Preprocessor/sub',
+    inputTensor: normalized,
+    precision,
+  });
   const levels = range(DETECTOR_LEVEL_COUNT).map(level =>
     builder.addReshape(
       builder.addNode('GlobalMaxPool', [
@@ -106,8 +105,15 @@ function addDetector(builder, model, pixels) {
   };
 }
 
-/** Adds the RGBA input "image", EfficientNet-B0 and SSDLite to `builder`. */
-export function addBackbones(builder, {classifier, detector}) {
+/**
+ * Adds the RGBA input "image", EfficientNet-B0 and SSDLite to `builder`. The
+ * default `options` are those that the networks were published with.
+ */
+export function addBackbones(builder, {classifier, detector}, options = {}) {
+  const {
+    classifierSize = 224,
+    detectorPrecision = createFloatPrecision(builder),
+  } = options;
   const image = builder.addInput('image', 'UINT8', [
     1,
     INPUT_SIZE,
@@ -127,8 +133,8 @@ export function addBackbones(builder, {classifier, detector}) {
     strides: cellShape,
   });
   return {
-    ...addClassifier(builder, classifier, pixels),
-    ...addDetector(builder, detector, pixels),
+    ...addClassifier(builder, classifier, pixels, classifierSize),
+    ...addDetector(builder, detector, pixels, detectorPrecision),
     colorGrid: builder.addNode('Flatten', [colorGrid]),
   };
 }

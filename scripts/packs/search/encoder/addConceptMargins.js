@@ -7,14 +7,22 @@ const ABSENT_MARGIN = -10;
 
 // Weights of the detector's logit, the log odds of the concept's ImageNet
 // classes and the tag head's margin, for each combination that a concept has.
+// With `classOnlyBias`, the classes can also decide alone.
 const FUSION_WEIGHTS = {
-  object: {bias: 2.0, object: 1.4},
-  'object+class': {bias: 2.6, object: 1.36, class: 0.12},
+  object: {bias: 1.7, object: 1.4},
+  'object+class': {bias: 2.5, object: 1.4, class: 0.28},
   class: {bias: 1.7, class: 1},
   tag: {bias: 0, tag: 1},
-  'class+tag': {bias: 1.2, class: 0.3, tag: 0.8},
+  'class+tag': {bias: 1, class: 0.2, tag: 1, classOnlyBias: 0.6},
   '': {bias: ABSENT_MARGIN},
 };
+
+// Both networks mistake a page that fills the frame for a rectangular object.
+const PAGE_CONCEPTS = ['document', 'screenshot'];
+const PAGE_LOOKALIKES = `tv, laptop, computer, monitor, keyboard, phone, fridge,
+  microwave, kitchen, book, remote control, bank card`.split(/,\s+/);
+const PAGE_VETO_SLOPE = 3;
+const NO_VETO_MARGIN = 1000;
 
 function getFusionWeights({objectId, classIds, tagId}) {
   const sources = [
@@ -53,20 +61,46 @@ function addClassLogOdds(builder, concepts, classLogits) {
 }
 
 function addFusedMargins(builder, concepts, evidence) {
-  const addWeights = source =>
+  const addWeights = (name, defaultValue = 0) =>
     builder.addConstant(
-      concepts.map(concept => getFusionWeights(concept)[source] ?? 0),
+      concepts.map(concept => getFusionWeights(concept)[name] ?? defaultValue),
     );
   const addTerm = (source, tensor) =>
     builder.addNode('Mul', [tensor, addWeights(source)]);
   const objectIds = concepts.map(({objectId}) => objectId);
   const tagIds = concepts.map(({tagId}) => tagId);
-  return builder.addNode('Sum', [
+  const classLogOdds = addClassLogOdds(builder, concepts, evidence.classLogits);
+  const weightedSum = builder.addNode('Sum', [
     addTerm('object', addGather(builder, evidence.objectLogits, objectIds)),
-    addTerm('class', addClassLogOdds(builder, concepts, evidence.classLogits)),
+    addTerm('class', classLogOdds),
     addTerm('tag', addGather(builder, evidence.tagMargins, tagIds)),
     addWeights('bias'),
   ]);
+  return builder.addNode('Max', [
+    weightedSum,
+    builder.addNode('Add', [
+      classLogOdds,
+      addWeights('classOnlyBias', ABSENT_MARGIN),
+    ]),
+  ]);
+}
+
+function addPageVeto(builder, concepts, margins) {
+  const pageIds = range(concepts.length).filter(conceptId =>
+    PAGE_CONCEPTS.includes(concepts[conceptId].name),
+  );
+  const pageMargin = builder.addNode('ReduceMax', [
+    addGather(builder, margins, pageIds),
+  ]);
+  const ceilings = builder.addNode('Sub', [
+    builder.addConstant(
+      concepts.map(({name}) =>
+        PAGE_LOOKALIKES.includes(name) ? 0 : NO_VETO_MARGIN,
+      ),
+    ),
+    builder.addNode('Mul', [pageMargin, PAGE_VETO_SLOPE]),
+  ]);
+  return builder.addNode('Min', [margins, ceilings]);
 }
 
 /** Applies `opType` to each group of margins; short groups repeat their first member. */
@@ -91,10 +125,11 @@ export function addConceptMargins(builder, concepts, evidence) {
     conceptId,
     ...concepts[conceptId].anyOf.map(getConceptId).flatMap(listAlternatives),
   ];
+  const fusedMargins = addFusedMargins(builder, concepts, evidence);
   const anyMargins = addGroupReduction(
     builder,
     'ReduceMax',
-    addFusedMargins(builder, concepts, evidence),
+    addPageVeto(builder, concepts, fusedMargins),
     concepts.map((_, conceptId) => uniq(listAlternatives(conceptId))),
   );
   const allMargins = addGroupReduction(

@@ -3,25 +3,28 @@ import {foldConvolution} from './foldConvolution';
 /**
  * Returns a function that adds the named node of a TensorFlow.js `model` and
  * its ancestors to `builder`, with channels first, and returns its tensor.
- * The node `inputName` is replaced by `inputTensor`.
+ * The node `options.inputName` is replaced by `options.inputTensor`.
  */
-export function createNodeConverter(builder, model, inputName, inputTensor) {
-  const tensors = new Map([[inputName, inputTensor]]);
+export function createNodeConverter(builder, model, options) {
+  const {inputName, inputTensor, precision} = options;
+  const tensors = new Map([
+    [inputName, precision.addActivation(inputName, inputTensor)],
+  ]);
 
-  function addConvolution(convolution) {
-    const {kernel, dims, bias, attributes, residualName} = convolution;
+  function addConvolution(name, convolution) {
+    const input = convertNode(convolution.inputName);
     const output = builder.addNode(
       'Conv',
-      [
-        convertNode(convolution.inputName),
-        builder.addConstant(kernel, dims),
-        builder.addConstant(bias),
-      ],
-      attributes,
+      [input, ...precision.addParameters(convolution, input)],
+      convolution.attributes,
     );
-    return residualName
-      ? builder.addNode('Add', [output, convertNode(residualName)])
-      : output;
+    if (!convolution.residualName) {
+      return output;
+    }
+    return builder.addNode('Add', [
+      precision.addActivation(`${name}/branch`, output),
+      convertNode(convolution.residualName),
+    ]);
   }
 
   function addDenseLayer([operandName, matrixName, biasName]) {
@@ -42,7 +45,7 @@ export function createNodeConverter(builder, model, inputName, inputTensor) {
       case 'AddV2':
         return builder.addNode('Add', input.map(convertNode));
       case 'Relu6':
-        return builder.addNode('Clip', [convertNode(input[0]), 0, 6]);
+        return builder.addNode('Clip', [addTensor(input[0]), 0, 6]);
       case 'Mean':
         return builder.addNode('GlobalAveragePool', [convertNode(input[0])]);
       // Each Reshape restores the axes that GlobalAveragePool already keeps.
@@ -55,15 +58,16 @@ export function createNodeConverter(builder, model, inputName, inputTensor) {
     }
   }
 
+  function addTensor(name) {
+    const convolution = foldConvolution(model, name);
+    return convolution
+      ? addConvolution(name, convolution)
+      : addOperation(model.nodes.get(name));
+  }
+
   function convertNode(name) {
     if (!tensors.has(name)) {
-      const convolution = foldConvolution(model, name);
-      tensors.set(
-        name,
-        convolution
-          ? addConvolution(convolution)
-          : addOperation(model.nodes.get(name)),
-      );
+      tensors.set(name, precision.addActivation(name, addTensor(name)));
     }
     return tensors.get(name);
   }
