@@ -1,6 +1,6 @@
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 // Arabic vowel signs, hamza marks and tatweel, which typists use freely.
-const ARABIC_MARK_PATTERN = /[\u0640\u064b-\u065f\u0670]/g;
+const ARABIC_MARK_PATTERN = /[\u064b-\u065f\u0670\u0640]/g;
 const LETTER_FOLDS = {
   ß: 'ss',
   ı: 'i',
