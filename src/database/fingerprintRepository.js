@@ -27,47 +27,60 @@ function buildBitCount(value) {
   return `(((${nibbles} + (${nibbles} >> 4)) & 0x0f0f0f0f0f0f0f0f) % 255)`;
 }
 
-const HASH_DIFFERENCE = buildXor('own.hash', 'probed.hash');
+const buildBand = (alias, shift) => `((${alias}.hash >> ${shift}) & 65535)`;
 
-function buildBandMiss({shift}) {
-  const bits = `((${HASH_DIFFERENCE} >> ${shift}) & 65535)`;
-  return `(${bits} & (${bits} - 1)) != 0`;
-}
-
-// A hash that an earlier band has found is skipped, so each neighbour appears once.
-function buildBandQuery({shift, radius}, bandIndex) {
-  const ownBand = `((own.hash >> ${shift}) & 65535)`;
+function buildBandQuery({shift, radius}, sizeCondition) {
   const masks = radius === 0 ? [0] : PROBE_MASKS;
-  const conditions = [
-    `((probed.hash >> ${shift}) & 65535) = ${buildXor(ownBand, 'mask.column1')}`,
-    // Lossless screenshots of one size are duplicates only if they are identical,
-    // so the hash here and the first signature value below must be equal.
-    '(probed.losslessSize = own.losslessSize AND probed.hash != own.hash) IS NOT TRUE',
-    ...BANDS.slice(0, bandIndex).map(buildBandMiss),
-    `${buildBitCount(HASH_DIFFERENCE)} <= ${MAX_HAMMING_DISTANCE}`,
-  ];
-  return `SELECT probed.mediaId FROM (VALUES ${masks.map(mask => `(${mask})`).join(', ')}) AS mask
+  return `SELECT probed.mediaId, ${buildXor('own.hash', 'probed.hash')} AS difference
+    FROM (VALUES ${masks.map(mask => `(${mask})`).join(', ')}) AS mask
     CROSS JOIN fingerprints AS probed INDEXED BY fingerprintsByBand${shift}
-    WHERE ${conditions.join(' AND ')}`;
+    WHERE ${buildBand('probed', shift)} = ${buildXor(buildBand('own', shift), 'mask.column1')}
+      AND ${sizeCondition}`;
 }
+
+const buildBandQueries = sizeCondition =>
+  BANDS.map(band => buildBandQuery(band, sizeCondition));
 
 const SQUARED_SIGNATURE_DISTANCE = SIGNATURE_COLUMNS.map(
   column =>
     `(own.${column} - other.${column}) * (own.${column} - other.${column})`,
 ).join(' + ');
 
-const HASH_NEIGHBORS_SQL = `
-  SELECT own.mediaId, (
-    SELECT json_group_array(mediaId) FROM (
-      SELECT other.mediaId, ${SQUARED_SIGNATURE_DISTANCE} AS distance
-      FROM (${BANDS.map(buildBandQuery).join(' UNION ALL ')}) AS neighbor
-      CROSS JOIN fingerprints AS other ON other.mediaId = neighbor.mediaId
-      WHERE other.mediaId != own.mediaId
-        AND (other.losslessSize = own.losslessSize AND other.signature0 != own.signature0) IS NOT TRUE
-      ORDER BY distance, other.mediaId LIMIT ?
-    )
-  ) AS neighborIds
-  FROM fingerprints AS own WHERE own.mediaId IN (SELECT value FROM json_each(?))`;
+// OFFSET stops SQLite from copying the bit count into each of the `candidateQueries`.
+function buildNeighborQuery(ownCondition, candidateQueries) {
+  return `SELECT own.mediaId, (
+      SELECT json_group_array(mediaId) FROM (
+        SELECT other.mediaId, ${SQUARED_SIGNATURE_DISTANCE} AS distance
+        FROM fingerprints AS other WHERE other.mediaId IN (
+          SELECT mediaId FROM (${candidateQueries.join(' UNION ALL ')} LIMIT -1 OFFSET 0)
+          WHERE mediaId != own.mediaId AND ${buildBitCount('difference')} <= ${MAX_HAMMING_DISTANCE}
+        )
+        ORDER BY distance, other.mediaId LIMIT ?
+      )
+    ) AS neighborIds
+    FROM fingerprints AS own
+    WHERE own.mediaId IN (SELECT value FROM json_each(?)) AND ${ownCondition}`;
+}
+
+const PHOTO_NEIGHBORS_SQL = buildNeighborQuery(
+  'own.losslessSize IS NULL',
+  buildBandQueries('TRUE'),
+);
+
+// Lossless screenshots of one size are duplicates only if they are identical.
+// The three index ranges skip that size, which can hold thousands of near hashes.
+const SCREENSHOT_NEIGHBORS_SQL = buildNeighborQuery(
+  'own.losslessSize IS NOT NULL',
+  [
+    ...buildBandQueries('probed.losslessSize IS NULL'),
+    ...buildBandQueries('probed.losslessSize < own.losslessSize'),
+    ...buildBandQueries('probed.losslessSize > own.losslessSize'),
+    buildBandQuery(
+      {shift: 0, radius: 0},
+      'probed.losslessSize = own.losslessSize AND probed.hash = own.hash AND probed.signature0 = own.signature0',
+    ),
+  ],
+);
 
 /** The select list of a fingerprint; `signature` is a JSON array. */
 export const FINGERPRINT_COLUMNS = `hash >> 32 AS hashHigh, hash & 0xffffffff AS hashLow,
@@ -102,10 +115,11 @@ export function createFingerprintRepository(database) {
      * item, the `limit` neighbours with the nearest signatures (all if negative).
      */
     async findHashNeighbors(mediaIds, limit) {
-      const {rows} = await database.execute(HASH_NEIGHBORS_SQL, [
-        limit,
-        JSON.stringify(mediaIds),
-      ]);
+      const params = [limit, JSON.stringify(mediaIds)];
+      const rows = [
+        ...(await database.execute(PHOTO_NEIGHBORS_SQL, params)).rows,
+        ...(await database.execute(SCREENSHOT_NEIGHBORS_SQL, params)).rows,
+      ];
       return rows.flatMap(row =>
         JSON.parse(row.neighborIds).map(neighborId => [
           row.mediaId,

@@ -33,6 +33,16 @@ const UPDATE_SQL = `UPDATE mediaItems SET ${ASSET_COLUMNS.map(column => `${colum
 const DELETE_SQL =
   'DELETE FROM mediaItems WHERE mediaId IN (SELECT value FROM json_each(?))';
 
+// One JSON value is several times faster to read than rows.
+const STORED_ASSETS_SQL = `SELECT json_group_array(json_array(${ASSET_COLUMNS.map(toJsonValue).join(', ')})) AS storedAssets
+  FROM json_each(?) AS requested CROSS JOIN mediaItems ON assetId = requested.value`;
+
+function toJsonValue(column) {
+  return BOOLEAN_COLUMNS.includes(column)
+    ? `json(iif(${column}, 'true', 'false'))`
+    : `mediaItems.${column}`;
+}
+
 /** Converts a mediaItems row to a MediaItem. Additional columns are preserved. */
 export function toMediaItem(row) {
   const item = {...row};
@@ -68,6 +78,16 @@ export function createMediaRepository(database) {
     /** Returns the items in the order of `mediaIds`, omitting unknown ids. */
     getByMediaIds: mediaIds => selectItemsByKey('mediaId', mediaIds),
 
+    /** True when every one of the normalized `assets` has a row with equal values. */
+    async areAssetsStored(assets) {
+      const {rows} = await database.execute(STORED_ASSETS_SQL, [
+        JSON.stringify(assets.map(asset => asset.assetId)),
+      ]);
+      return (
+        rows[0].storedAssets === JSON.stringify(assets.map(getAssetValues))
+      );
+    },
+
     async countItems() {
       const {rows} = await database.execute(
         'SELECT COUNT(*) AS itemCount FROM mediaItems',
@@ -85,10 +105,11 @@ export function createMediaRepository(database) {
 
     async listAssetIds({afterAssetId, limit}) {
       const {rows} = await database.execute(
-        'SELECT assetId FROM mediaItems WHERE assetId > ? ORDER BY assetId LIMIT ?',
+        `SELECT json_group_array(assetId) AS assetIds
+         FROM (SELECT assetId FROM mediaItems WHERE assetId > ? ORDER BY assetId LIMIT ?)`,
         [afterAssetId, limit],
       );
-      return rows.map(row => row.assetId);
+      return JSON.parse(rows[0].assetIds);
     },
 
     /** Applies removals, then updates and insertions, in one transaction. */

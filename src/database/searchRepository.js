@@ -2,7 +2,7 @@ import {createMediaRepository} from './mediaRepository';
 
 const KIND_CONDITIONS = {
   screenshot: 'isScreenshot = 1',
-  video: "type = 'video'",
+  video: "mediaItems.type = 'video'",
   favorite: 'isFavorite = 1',
 };
 
@@ -22,22 +22,44 @@ function buildFilterClause({kinds, range, month}) {
   return {sql: conditions.join(' AND ') || '1', params};
 }
 
+const DATE_ORDER = 'takenAt DESC, mediaId DESC';
+
 export function createSearchRepository(database) {
+  // One JSON value is faster to read than rows.
+  async function selectValues(sql, params) {
+    const {rows} = await database.execute(
+      `SELECT json_group_array(value) AS selectedValues FROM (${sql})`,
+      params,
+    );
+    return JSON.parse(rows[0].selectedValues);
+  }
+
+  function selectIndices(mediaIds, {sql = '1', params = []}, order) {
+    return selectValues(
+      `SELECT requested.key AS value FROM json_each(?) AS requested
+       CROSS JOIN mediaItems ON mediaId = requested.value
+       WHERE ${sql} ORDER BY ${order}`,
+      [JSON.stringify(mediaIds), ...params],
+    );
+  }
+
   return {
     getItems: createMediaRepository(database).getByMediaIds,
 
-    /** The ids that pass `filters`, newest first, among `mediaIds` or else the whole library. One JSON value is faster than rows. */
-    async listMatchingMediaIds(filters, mediaIds) {
+    /** The ids of all items that pass `filters`, newest first. */
+    listMatchingMediaIds(filters) {
       const {sql, params} = buildFilterClause(filters);
-      const idCondition = mediaIds
-        ? 'AND mediaId IN (SELECT value FROM json_each(?))'
-        : '';
-      const {rows} = await database.execute(
-        `SELECT json_group_array(mediaId) AS mediaIds
-         FROM (SELECT mediaId FROM mediaItems WHERE ${sql} ${idCondition} ORDER BY takenAt DESC, mediaId DESC)`,
-        mediaIds ? [...params, JSON.stringify(mediaIds)] : params,
+      return selectValues(
+        `SELECT mediaId AS value FROM mediaItems WHERE ${sql} ORDER BY ${DATE_ORDER}`,
+        params,
       );
-      return JSON.parse(rows[0].mediaIds);
     },
+
+    /** The ascending indices into `mediaIds` of the items that pass `filters`. */
+    listMatchingIndices: (mediaIds, filters) =>
+      selectIndices(mediaIds, buildFilterClause(filters), 'requested.key'),
+
+    /** The indices into `mediaIds`, newest item first, omitting unknown ids. */
+    listIndicesByDate: mediaIds => selectIndices(mediaIds, {}, DATE_ORDER),
   };
 }

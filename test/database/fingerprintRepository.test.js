@@ -65,3 +65,33 @@ test('limits the neighbours to those with the nearest signatures', async () => {
     neighbors.slice(0, 3).map(other => [photo.mediaId, other.mediaId]),
   );
 });
+
+test('pairs a lossless screenshot with a near hash only across sizes or formats', async () => {
+  const {services} = await createTestServices();
+  const {asset, measurements} = createSyntheticLibrary(100).find(
+    entry => entry.asset.isScreenshot,
+  );
+  const {fingerprint} = measurements;
+  const nearFingerprint = {...fingerprint, hashHigh: fingerprint.hashHigh ^ 1};
+  const createEntry = (assetId, changes, entryFingerprint) => ({
+    asset: {...asset, assetId, ...changes},
+    measurements: {...measurements, fingerprint: entryFingerprint},
+  });
+  const [ownId, , ...expectedIds] = await seedSyntheticLibrary(
+    services.database,
+    [
+      createEntry('own', {}, fingerprint),
+      createEntry('sameSize', {}, nearFingerprint),
+      createEntry('identical', {}, fingerprint),
+      createEntry('smaller', {width: 540}, nearFingerprint),
+      createEntry('larger', {width: 2160}, nearFingerprint),
+      createEntry('jpeg', {mimeType: 'image/jpeg'}, nearFingerprint),
+    ],
+  );
+
+  const pairs = await createFingerprintRepository(
+    services.database,
+  ).findHashNeighbors([ownId], -1);
+
+  expect(pairs).toEqual(expectedIds.map(mediaId => [ownId, mediaId]));
+});

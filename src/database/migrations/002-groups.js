@@ -14,7 +14,7 @@ export default [
   )`,
   ...[0, 16, 32, 48].map(
     shift =>
-      `CREATE INDEX fingerprintsByBand${shift} ON fingerprints ((hash >> ${shift}) & 65535, hash, losslessSize)`,
+      `CREATE INDEX fingerprintsByBand${shift} ON fingerprints ((hash >> ${shift}) & 65535, losslessSize, hash)`,
   ),
 
   // The result of comparing two items, with firstId < secondId. For duplicates,

@@ -19,5 +19,9 @@ export default [
   )`,
   'CREATE INDEX compressionJobsByBatch ON compressionJobs (kind, isArchived, status)',
   'CREATE INDEX compressionJobsByResult ON compressionJobs (resultAssetId)',
-  "CREATE INDEX jpegsByBytes ON mediaItems (bytes) WHERE mimeType = 'image/jpeg'",
+  // Covers the totals of the photo candidates, whose query repeats this condition.
+  `CREATE INDEX compressibleJpegs ON mediaItems (bytes, width, height)
+  WHERE type = 'photo' AND mimeType = 'image/jpeg' AND isLivePhoto = 0 AND burstId IS NULL
+    AND fileName NOT LIKE 'MVIMG%' AND fileName NOT LIKE '%.MP.%' AND isCloudOnly = 0 AND isDeletable = 1`,
+  'CREATE INDEX rawItems ON mediaItems (baseName) WHERE isRaw = 1',
 ];

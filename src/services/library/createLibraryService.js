@@ -44,6 +44,12 @@ export function createLibraryService({platform, database, events}) {
     const assets = uniqBy(galleryAssets, asset => asset.assetId).map(
       normalizeAsset,
     );
+    if (
+      missingAssetIds.length === 0 &&
+      (await repository.areAssetsStored(assets))
+    ) {
+      return;
+    }
     const storedItems = await repository.getByAssetIds(
       assets.map(asset => asset.assetId),
     );

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {isEqual} from 'es-toolkit';
 import {createScanRepository} from '../../database/scanRepository';
 import {createSerialTask} from '../../utils/createSerialTask';
@@ -9,6 +10,9 @@ import {createPhotoScanner} from './createPhotoScanner';
 
 const FIRST_BATCH_SIZE = 16;
 const BATCH_SIZE = 64;
+// The gallery reports its changes, also those made while the app was in the
+// background, so a listing on return only guards against a lost event.
+export const MAX_LISTING_AGE_MS = millisecondsInHour;
 
 /**
  * Lists the gallery, measures new photos and groups them. Listing and measuring
@@ -37,6 +41,7 @@ export function createScanService({
   const activeRuns = new Set();
   let controller = new AbortController();
   let isRetryDue = false;
+  let listingStartedAt = 0;
   let listingError = null;
   let measuringError = null;
   let status = {
@@ -71,6 +76,7 @@ export function createScanService({
   async function listGallery() {
     const {signal} = controller;
     let isFirstPageEver = status.totalCount === 0;
+    listingStartedAt = platform.clock.now();
     listingError = null;
     try {
       await library.syncLibrary({
@@ -141,6 +147,13 @@ export function createScanService({
     }
   }
 
+  function scanIfStale() {
+    const listingAgeMs = Math.abs(platform.clock.now() - listingStartedAt);
+    if (listingError || measuringError || listingAgeMs >= MAX_LISTING_AGE_MS) {
+      scanIfGranted();
+    }
+  }
+
   return {
     async load() {
       updateStatus(await repository.countProgress());
@@ -151,7 +164,7 @@ export function createScanService({
       isRetryDue = status.failedCount > 0;
       subscriptions.add(
         platform.gallery.subscribe(scanIfGranted),
-        subscribeToForeground(platform.lifecycle, scanIfGranted),
+        subscribeToForeground(platform.lifecycle, scanIfStale),
         subscribeToEvents(events, ['accessChanged'], scanIfGranted),
       );
       scanIfGranted();

@@ -1,6 +1,6 @@
 import {uniqBy} from 'es-toolkit';
 import {createSearchRepository} from '../../database/searchRepository';
-import {extractFilters, NO_FILTERS} from './extractFilters';
+import {extractFilters} from './extractFilters';
 import {mergeHits} from './mergeHits';
 
 export const FREE_RESULT_LIMIT = 6;
@@ -29,17 +29,16 @@ export function createSearchService({
   const repository = createSearchRepository(database);
 
   async function filterHits(hits, filters) {
-    const matchingIds = new Set(
-      await repository.listMatchingMediaIds(filters, getMediaIds(hits)),
+    const indices = await repository.listMatchingIndices(
+      getMediaIds(hits),
+      filters,
     );
-    return hits.filter(hit => matchingIds.has(hit.mediaId));
+    return indices.map(index => hits[index]);
   }
 
   async function sortHitsByDate(hits) {
-    const hitsById = new Map(hits.map(hit => [hit.mediaId, hit]));
-    return (
-      await repository.listMatchingMediaIds(NO_FILTERS, getMediaIds(hits))
-    ).map(mediaId => hitsById.get(mediaId));
+    const indices = await repository.listIndicesByDate(getMediaIds(hits));
+    return indices.map(index => hits[index]);
   }
 
   /** A word outside the vocabulary is looked up in the photos' text: it ranks concept hits, or stands alone. */

@@ -1,8 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
 
-export const NO_FILTERS = {kinds: [], range: null, month: null};
-
 const MONTH_PATTERNS = [
   'jan(uary)?',
   'feb(ruary)?',

@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {SCAN_CONCURRENCY} from '../../../src/services/scan/createPhotoScanner';
+import {MAX_LISTING_AGE_MS} from '../../../src/services/scan/createScanService';
 import {createTestServices} from '../../support/createTestServices';
 import {createPhoto, PHOTOS} from '../../support/images';
 import {
@@ -110,4 +111,39 @@ test('leaves the remaining photos pending when it is stopped', async () => {
   expect(services.scan.getStatus().scannedCount).toBeLessThanOrEqual(
     SCAN_CONCURRENCY,
   );
+});
+
+async function createStartedApp() {
+  const app = await createUnscannedApp(2, {isStarted: true});
+  await app.services.scan.runScan();
+  return app;
+}
+
+test('does not list the gallery on a return to the foreground after a recent listing', async () => {
+  const {services, controls} = await createStartedApp();
+
+  controls.updateInBackground();
+
+  expect(services.scan.getStatus().phase).toBe('done');
+});
+
+test('lists the gallery on a return to the foreground after MAX_LISTING_AGE_MS', async () => {
+  const {services, controls} = await createStartedApp();
+  controls.advanceTime(MAX_LISTING_AGE_MS);
+
+  controls.updateInBackground();
+
+  expect(services.scan.getStatus().phase).toBe('listing');
+});
+
+test('repeats a failed scan on a return to the foreground', async () => {
+  const {services, platform, controls} = await createStartedApp();
+  jest
+    .spyOn(platform.gallery, 'listAssets')
+    .mockRejectedValueOnce(new Error('cursor window is full'));
+  await services.scan.runScan();
+
+  controls.updateInBackground();
+
+  expect(services.scan.getStatus().phase).toBe('listing');
 });
