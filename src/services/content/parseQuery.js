@@ -1,9 +1,11 @@
 import {deburr, uniq} from 'es-toolkit';
 
 const MAX_PHRASE_WORD_COUNT = 4;
+// An amount such as 42.10 is one word.
+const WORD_PATTERN = /(?:\d[.,](?=\d)|[\p{L}\p{M}\p{N}])+/gu;
 
 export function splitWords(text) {
-  return deburr(text.toLowerCase()).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return deburr(text.toLowerCase()).match(WORD_PATTERN) ?? [];
 }
 
 function matchLongestPhrase(lexicon, words, startIndex) {

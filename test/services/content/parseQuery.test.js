@@ -37,6 +37,7 @@ test.each([
   ['an unknown word', 'purple dog', ['purple']],
   ['a misspelling', 'beech', ['beech']],
   ['a negation', 'beach without dog', ['without']],
+  ['an amount as one word', 'dog 42.10', ['42.10']],
   ['another script', 'собака', ['собака']],
   ['a property of Object.prototype', 'constructor', ['constructor']],
 ])('reports %s', (_, query, unknownWords) => {
