@@ -133,3 +133,11 @@ test('requires Pro for similar photos', async () => {
     services.search.findSimilarPhotos({mediaId: 1}),
   ).rejects.toMatchObject({code: 'PRO_REQUIRED'});
 });
+
+test('does not match the two halves of an amount separately', async () => {
+  const app = await createIndexedApp({
+    packs: ['ocr'],
+    extraAssets: [await createTextAsset('Table 42 for 10 guests')],
+  });
+  expect((await search(app, '42.10')).fileNames).toEqual([]);
+});
