@@ -1,3 +1,7 @@
+import classifier from '../../src/services/sensitive/classifier.generated.json';
+import {classifySignals} from '../../src/services/sensitive/classifySignals';
+import {measureSignals} from '../../src/services/sensitive/measureSignals';
+
 const LINE_HEIGHT = 40;
 const CHARACTER_WIDTH = 20;
 const CELL_WIDTH = 400;
@@ -20,4 +24,9 @@ export function createOcrRows(lines) {
       };
     }),
   );
+}
+
+/** Returns the flag that the committed classifier gives to `lines`, or null. */
+export function classifyLines(lines) {
+  return classifySignals(measureSignals(createOcrRows(lines)), classifier);
 }

@@ -156,6 +156,25 @@ function foldAffineBlocks(network) {
   }
 }
 
+/** Replaces x + x * gate with x * (gate + 1), which moves the addition from a feature map to one value per channel. */
+function foldResidualGates(network) {
+  network.constants.set(
+    'one',
+    createFloatTensor('one', [], Float32Array.of(1)),
+  );
+  for (const gate of network.nodes.filter(
+    node => node.opType === 'HardSigmoid',
+  )) {
+    const [multiply] = listConsumers(network, gate.output[0]);
+    const features = multiply.input.find(name => name !== gate.output[0]);
+    const [add] = listConsumers(network, multiply.output[0]);
+    if (add.opType === 'Add' && add.input.includes(features)) {
+      Object.assign(multiply, {opType: 'Add', input: [gate.output[0], 'one']});
+      add.opType = 'Mul';
+    }
+  }
+}
+
 // Opsets 10 and 13 turned these attributes into inputs, in this order.
 const ATTRIBUTE_INPUTS = {Slice: ['starts', 'ends', 'axes'], Squeeze: ['axes']};
 
@@ -200,6 +219,7 @@ export function importPaddleNetwork(modelPath) {
 
   fuseHardSwish(network);
   foldAffineBlocks(network);
+  foldResidualGates(network);
   convertAttributesToInputs(network);
 
   const usedNames = new Set(network.nodes.flatMap(node => node.input));
