@@ -59,8 +59,7 @@ async function selectOriginal(comparer, items) {
   };
 }
 
-/** Returns `{isMatch, preferredId, reason}` for two photos whose hashes or embeddings are close. */
-export async function comparePhotoDuplicates(comparer, first, second) {
+async function compareStillImages(comparer, first, second) {
   if (isIdenticalPhoto(first, second)) {
     return createMatch(selectKeeper([first, second]));
   }
@@ -95,6 +94,18 @@ export async function comparePhotoDuplicates(comparer, first, second) {
         });
   }
   return createMatch(await selectOriginal(comparer, [first, second]));
+}
+
+/** Returns `{isMatch, preferredId, reason}` for two photos whose hashes or embeddings are close. */
+export async function comparePhotoDuplicates(comparer, first, second) {
+  const result = await compareStillImages(comparer, first, second);
+  // A still copy lacks the video of its Live Photo, whatever its pixels.
+  return result.isMatch && first.isLivePhoto !== second.isLivePhoto
+    ? createMatch({
+        keeper: first.isLivePhoto ? first : second,
+        reason: 'original',
+      })
+    : result;
 }
 
 /** Videos match only when their files are identical. */
