@@ -1,6 +1,7 @@
 import {toMediaItem} from './mediaRepository';
 
-const ACTIVE_FLAGS = `sensitiveFlags JOIN mediaItems USING (mediaId)
+// CROSS JOIN keeps SQLite from scanning the whole library for a few flags.
+const ACTIVE_FLAGS = `sensitiveFlags CROSS JOIN mediaItems USING (mediaId)
   WHERE assetId NOT IN (SELECT assetId FROM sensitiveDismissals)`;
 const FLAG_COLUMNS = 'sensitiveFlags.type AS flagType, confidence, reasons';
 
