@@ -46,12 +46,7 @@ export function createCodeMatrix() {
     }
   }
 
-  return {
-    blocks,
-    appendRows,
-    removeRow,
-    getMediaId: row => getBlock(row).mediaIds[row % BLOCK_ROW_COUNT],
-  };
+  return {blocks, appendRows, removeRow};
 }
 
 export async function loadCodeMatrix(repository) {

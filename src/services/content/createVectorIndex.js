@@ -75,7 +75,11 @@ export function createVectorIndex(platform, repository) {
     searchVectors: (queries, options) =>
       runLoaded(async () =>
         refineOrder(
-          await ranker.rankRows(matrix, createQueryFeeds(queries), options),
+          await ranker.rankRows(
+            matrix.blocks,
+            createQueryFeeds(queries),
+            options,
+          ),
           queries,
         ),
       ),

@@ -53,27 +53,30 @@ export async function openRanker(platform) {
 
   return {
     /** `[{mediaId, score}]`, best first; the score is the lowest cosine over the queries. */
-    async rankRows(matrix, queryFeeds, {minCosine, limit}) {
-      const blocks = [...matrix.blocks];
+    async rankRows(blocks, queryFeeds, {minCosine, limit}) {
       if (blocks.length === 0) {
         return [];
       }
       const scores = new Float32Array(blocks.length * BLOCK_ROW_COUNT);
+      const mediaIds = new Int32Array(scores.length);
       for (const [index, block] of blocks.entries()) {
         const output = await scoreSession.run({
           ...queryFeeds,
           ...createBlockFeeds(block),
         });
         scores.set(output.scores.data, index * BLOCK_ROW_COUNT);
+        mediaIds.set(block.mediaIds, index * BLOCK_ROW_COUNT);
       }
       const {topRows, topScores} = await sortSession.run({
         scores: createFloatTensor(scores),
         ...createLimitFeeds({minCosine, limit: limit ?? scores.length}),
       });
-      return Array.from(topRows.data, (row, index) => ({
-        mediaId: matrix.getMediaId(row),
-        score: topScores.data[index],
-      }));
+      const [rows, rowScores] = [topRows.data, topScores.data];
+      const hits = [];
+      for (let rank = 0; rank < rows.length; rank++) {
+        hits.push({mediaId: mediaIds[rows[rank]], score: rowScores[rank]});
+      }
+      return hits;
     },
 
     /** For each query, `matchCount` rows of `block` reach `minCosine`, and `hits` has the best `limit`. */
