@@ -1,47 +1,61 @@
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {noop} from 'es-toolkit';
 import {DEFAULT_PHONE_SIZE, PHONE_SIZES} from '../../dev/preview/phoneSizes';
 import {listModules} from '../listModules';
 import {buildPacks} from '../packs/buildPacks';
 import {runCommand} from '../runCommand';
 import {startDriver} from './startDriver';
 import {writeContactSheets} from './writeContactSheets';
+import {writeStrip} from './writeStrip';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const TRANSITION_MS = 600;
-const MAX_IMAGE_WAIT_MS = 10000;
+const POLL_INTERVAL_MS = 100;
+const MAX_ASSET_WAIT_MS = 5000;
 const OPTIONS = {
   only: {type: 'string'},
   size: {type: 'string', default: DEFAULT_PHONE_SIZE},
   language: {type: 'string', default: 'en'},
   'text-scale': {type: 'string', default: '1'},
+  strip: {type: 'string'},
   reset: {type: 'boolean'},
   'keep-packs': {type: 'boolean'},
 };
 
-async function waitForStableScreen({page, app}) {
+/** Returns the live set of the page's unfinished image and font requests. */
+function trackAssetRequests(page) {
+  const requests = new Set();
+  page.on(
+    'request',
+    request =>
+      ['image', 'font'].includes(request.resourceType()) &&
+      requests.add(request),
+  );
+  page.on('requestfinished', request => requests.delete(request));
+  page.on('requestfailed', request => requests.delete(request));
+  return requests;
+}
+
+// An image that exceeds MAX_ASSET_WAIT_MS is missing from the screenshot.
+async function waitForStableScreen(page, assetRequests) {
   await page.waitForTimeout(TRANSITION_MS);
-  await app
-    .waitForFunction(
-      () =>
-        document.fonts.status === 'loaded' &&
-        [...document.images].every(image => image.complete),
-      null,
-      {timeout: MAX_IMAGE_WAIT_MS},
-    )
-    // A slow image appears as such in the screenshot.
-    .catch(noop);
+  const deadline = Date.now() + MAX_ASSET_WAIT_MS;
+  while (assetRequests.size > 0 && Date.now() < deadline) {
+    await page.waitForTimeout(POLL_INTERVAL_MS);
+  }
+  assetRequests.clear();
+  await page.waitForTimeout(POLL_INTERVAL_MS);
 }
 
 /** Returns the paths of the screenshots. A failure adds one of the screen at that moment. */
 async function runScenario(driver, {options, run}, display, pathPrefix) {
   const preview = await driver.openPreview({...display, ...options});
+  const assetRequests = trackAssetRequests(preview.page);
   const imagePaths = [];
 
   async function capture(stepName) {
     const imagePath = `${[pathPrefix, stepName].filter(Boolean).join('-')}.png`;
-    await waitForStableScreen(preview);
+    await waitForStableScreen(preview.page, assetRequests);
     await preview.page.screenshot({path: imagePath});
     imagePaths.push(imagePath);
   }
@@ -69,6 +83,7 @@ async function captureScreenshots() {
     size,
     language,
     reset,
+    strip: stripPath,
     'text-scale': textScale,
     'keep-packs': keepsCachedPacks,
   } = parseArgs({options: OPTIONS}).values;
@@ -90,6 +105,7 @@ async function captureScreenshots() {
     await buildPacks();
   }
   const driver = await startDriver({shouldReset: reset, keepsCachedPacks});
+  const allImagePaths = [];
   try {
     for (const {name: feature, modulePath} of features) {
       const imagePaths = [];
@@ -111,6 +127,7 @@ async function captureScreenshots() {
           );
         }
       }
+      allImagePaths.push(...imagePaths);
       console.log(
         (
           await writeContactSheets(
@@ -123,6 +140,9 @@ async function captureScreenshots() {
     }
   } finally {
     await driver.close();
+  }
+  if (stripPath) {
+    await writeStrip(allImagePaths, PHONE_SIZES[size], stripPath);
   }
 }
 

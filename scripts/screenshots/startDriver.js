@@ -41,6 +41,28 @@ function callService(app, methodPath, args) {
   );
 }
 
+/** Replaces the service or platform method at `methodPath` with one that rejects with `errorCode`, resolves to `value`, or else never settles. */
+function stubMethod(app, methodPath, outcome = {}) {
+  return app.evaluate(
+    async ([keys, {errorCode, value}]) => {
+      const methodName = keys.pop();
+      const owner = keys.reduce(
+        (parent, key) => parent[key],
+        await window.preview.services,
+      );
+      owner[methodName] = () =>
+        new Promise((resolve, reject) => {
+          if (errorCode) {
+            reject(Object.assign(new Error(errorCode), {code: errorCode}));
+          } else if (value !== undefined) {
+            resolve(value);
+          }
+        });
+    },
+    [methodPath.split('.'), outcome],
+  );
+}
+
 /** Bundles the preview once and starts Chromium. Each `openPreview` call gets its own device, server and page. */
 export async function startDriver(cacheOptions) {
   const workDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rollsift-'));
@@ -129,6 +151,7 @@ export async function startDriver(cacheOptions) {
       packServer: server.packServer,
       navigate: (routeName, params) => navigate(app, routeName, params),
       callService: (methodPath, ...args) => callService(app, methodPath, args),
+      stubMethod: (methodPath, outcome) => stubMethod(app, methodPath, outcome),
       async restartApp() {
         await app.goto(app.url());
         await waitForApp(page);

@@ -3,6 +3,8 @@ import {colors, radii, spacing, tones} from '../styles/theme';
 import AppText from './AppText';
 import Button from './Button';
 
+const MIN_MESSAGE_WIDTH = 160;
+
 /** An inline notice with an optional action; `children` go below the message. */
 export default function Banner({
   icon: Icon,
@@ -22,19 +24,21 @@ export default function Banner({
         style,
       ]}>
       <Icon color={tone === 'neutral' ? colors.accent : color} size={20} />
-      <View style={styles.content}>
-        <AppText variant="footnote">{message}</AppText>
-        {children}
+      <View style={styles.body}>
+        <View style={styles.content}>
+          <AppText variant="footnote">{message}</AppText>
+          {children}
+        </View>
+        {Boolean(actionLabel) && (
+          <Button
+            variant="text"
+            isCompact
+            label={actionLabel}
+            onPress={onAction}
+            style={styles.action}
+          />
+        )}
       </View>
-      {Boolean(actionLabel) && (
-        <Button
-          variant="text"
-          isCompact
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
-      )}
     </View>
   );
 }
@@ -47,6 +51,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
   },
-  content: {flex: 1, gap: spacing.sm, paddingVertical: spacing.md},
-  action: {maxWidth: '42%', paddingHorizontal: 0},
+  // The action wraps below the message when it would leave less than MIN_MESSAGE_WIDTH.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  content: {flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, gap: spacing.sm},
+  action: {marginVertical: -spacing.sm, paddingHorizontal: 0},
 });

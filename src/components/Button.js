@@ -57,10 +57,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
+  compact: {minHeight: sizes.touchTarget},
   label: {flexShrink: 1},
 });

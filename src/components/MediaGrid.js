@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
+import Grid from './Grid';
 import MediaTile from './MediaTile';
 
 const getAssetId = item => item.assetId;
-const NO_POSITION_ANCHOR = {disabled: true};
 
 /** A three-column grid of MediaTiles, selectable when `selectedKeys` is given. Other props go to FlashList. */
 export default function MediaGrid({
@@ -30,12 +29,10 @@ export default function MediaGrid({
     [selectedKeys, hasSizeBadge, resizeMode, onPressItem, onLongPressItem],
   );
   return (
-    <FlashList
+    <Grid
       data={items}
-      numColumns={3}
       keyExtractor={getAssetId}
       renderItem={renderItem}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       {...listProps}
     />
   );

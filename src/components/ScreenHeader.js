@@ -7,6 +7,8 @@ import {spacing} from '../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+const MAX_FONT_SCALE = 1.15;
+
 /** The header of a stack screen; `children` are its actions. `onClose` replaces Back with a close button. */
 export default function ScreenHeader({
   title,
@@ -30,11 +32,18 @@ export default function ScreenHeader({
         />
       )}
       <View style={styles.titles}>
-        <AppText variant="heading" role="heading" numberOfLines={2}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}
@@ -52,5 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, paddingVertical: spacing.sm, paddingEnd: spacing.xs},
 });

@@ -16,7 +16,12 @@ const TWO_WEIGHTS = {
 export const SCRIPT_FONTS = {
   latin: {family: 'PlusJakartaSans', weights: ALL_WEIGHTS},
   cyrillic: {family: 'Manrope', weights: ALL_WEIGHTS},
-  arabic: {family: 'NotoSansArabic', weights: TWO_WEIGHTS},
+  // Arabic descenders extend below the line heights of `typography`.
+  arabic: {
+    family: 'NotoSansArabic',
+    weights: TWO_WEIGHTS,
+    minLineHeightRatio: 1.6,
+  },
   japanese: {family: 'NotoSansJP', weights: TWO_WEIGHTS},
   korean: {family: 'NotoSansKR', weights: TWO_WEIGHTS},
   chinese: {family: 'NotoSansSC', weights: TWO_WEIGHTS},

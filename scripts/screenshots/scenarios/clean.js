@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import {getSamplePhotoPaths} from '../../../dev/sampleGallery/sampleSources';
+
 const MB = 1e6;
 
 const pressButton = (app, name) =>
@@ -60,6 +63,19 @@ export default {
       await preview.capture();
       await scrollDown(preview, 3000);
       await preview.capture('waitingForModels');
+    },
+  },
+  waitingForCharger: {
+    options: {isCharging: false},
+    async run({app, t, controls, capture, callService}) {
+      controls.addAssets([
+        {data: fs.readFileSync(Object.values(await getSamplePhotoPaths())[0])},
+      ]);
+      await callService('scan.runScan');
+      await app
+        .getByText(t('clean.home.burstsNeedCharger'))
+        .evaluate(element => element.scrollIntoView({block: 'center'}));
+      await capture();
     },
   },
   emptyLibrary: {

@@ -92,6 +92,34 @@ export default {
     },
   },
 
+  keptPhotos: {
+    options: PRO_OPTIONS,
+    async run(preview) {
+      const {app, t, capture} = preview;
+      await openCandidates(preview, 'photo');
+      await app.getByRole('checkbox').first().click();
+      await app.getByRole('button', {name: /·/}).last().click();
+      await app.getByText(t('compress.keepBoth'), {exact: true}).click();
+      await pressButton(preview, 'compress.start');
+      await app.getByText(t('compress.keptHint')).waitFor();
+      await capture();
+    },
+  },
+
+  noEncoder: {
+    options: PRO_OPTIONS,
+    async run({app, t, capture, navigate, stubMethod}) {
+      await stubMethod('platform.videoTranscoder.getCapabilities', {
+        value: {canEncodeHevc: false, canEncodeHdr: false},
+      });
+      await navigate('Compress', {kind: 'video'});
+      await app
+        .getByRole('heading', {name: t('compress.unsupportedTitle')})
+        .waitFor();
+      await capture();
+    },
+  },
+
   fullDisk: {
     options: {...PRO_OPTIONS, freeBytes: 150e6},
     async run(preview) {

@@ -14,9 +14,7 @@ function createPurchaseScenario(storeBehavior, outcomeKey) {
     async run({app, controls, t, capture, navigate}) {
       controls.setDialogAnswer('purchase', 'confirm');
       await navigate('Paywall');
-      await app
-        .getByRole('button', {name: t('paywall.buy.yearly', {price: '$17.99'})})
-        .click();
+      await app.getByRole('button', {name: /17[.,]99/}).click();
       await app.getByText(t(outcomeKey)).waitFor();
       await capture('outcome');
     },

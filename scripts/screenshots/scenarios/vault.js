@@ -215,6 +215,16 @@ export default {
     },
   },
 
+  sweepModelsMissing: {
+    options: {...PRO, state: 'onboarded'},
+    async run(context) {
+      await setUpVault(context);
+      await context.app.getByText(context.t('vault.sweep.title')).click();
+      await waitForText(context.app, context.t('packs.message'));
+      await context.capture();
+    },
+  },
+
   sweep: {
     options: PRO,
     async run(context) {

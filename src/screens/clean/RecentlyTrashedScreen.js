@@ -50,6 +50,7 @@ export default function RecentlyTrashedScreen() {
               renderItem={({item}) => (
                 <TrashedActionRow key={item.actionId} action={item} />
               )}
+              maintainVisibleContentPosition={{disabled: true}}
               ListHeaderComponent={spaceNotice}
               contentContainerStyle={styles.list}
             />

@@ -45,7 +45,6 @@ function RestoreButton({actionId}) {
       label={t('clean.history.restore')}
       isLoading={restore.isPending}
       onPress={restore.mutate}
-      style={styles.action}
     />
   );
 }
@@ -66,21 +65,27 @@ export default function TrashedActionRow({action}) {
           tone="neutral"
         />
       )}
-      <View accessible style={styles.texts}>
-        <AppText variant="label">{t(getTitleKey(action))}</AppText>
-        <AppText variant="footnote">
-          {formatCountAndSize(action.itemCount, action.bytes)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`${formatDate(action.createdAt)} · ${formatClockTime(action.createdAt)}`}
-        </AppText>
+      <View style={styles.body}>
+        <View accessible style={styles.texts}>
+          <AppText variant="label">{t(getTitleKey(action))}</AppText>
+          <AppText variant="footnote">
+            {formatCountAndSize(action.itemCount, action.bytes)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`${formatDate(action.createdAt)} · ${formatClockTime(action.createdAt)}`}
+          </AppText>
+        </View>
+        {isRestored && (
+          <Badge
+            icon={Check}
+            tone="accent"
+            label={t('clean.history.restored')}
+          />
+        )}
+        {!isRestored && gallery.canRestore && (
+          <RestoreButton actionId={action.actionId} />
+        )}
       </View>
-      {isRestored && (
-        <Badge icon={Check} tone="accent" label={t('clean.history.restored')} />
-      )}
-      {!isRestored && gallery.canRestore && (
-        <RestoreButton actionId={action.actionId} />
-      )}
     </View>
   );
 }
@@ -94,6 +99,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  texts: {flex: 1},
-  action: {maxWidth: '45%'},
+  // A long button wraps below the texts.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: {flexGrow: 1, flexBasis: 156},
 });

@@ -15,6 +15,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useServiceQuery} from '../../hooks/useServiceQuery';
 import {useServices} from '../../hooks/useServices';
 import {colors, radii, spacing} from '../../styles/theme';
+import {isolateLeftToRight} from '../../utils/isolateLeftToRight';
 
 function LocationRow({item}) {
   const {t, i18n} = useTranslation();
@@ -93,7 +94,7 @@ export default function DetailSheet({item, isVisible, onClose}) {
   const {formatBytes, formatClockTime, formatDate, formatWeekday} = useFormat();
   const sizeParts = [
     item.isCloudOnly ? t('media.inCloud') : formatBytes(item.bytes),
-    item.width > 0 && `\u2066${item.width} × ${item.height}\u2069`,
+    item.width > 0 && isolateLeftToRight(`${item.width} × ${item.height}`),
   ];
   return (
     <Sheet
@@ -127,6 +128,7 @@ export default function DetailSheet({item, isVisible, onClose}) {
 
 const styles = StyleSheet.create({
   text: {
+    writingDirection: 'auto',
     padding: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.background,

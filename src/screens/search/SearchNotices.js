@@ -4,10 +4,9 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Banner from '../../components/Banner';
-import {getLanguage} from '../../languages';
-import {getTranslationPackId} from '../../services/packs/packSchemas';
 import {spacing} from '../../styles/theme';
 import IndexingBanner from './IndexingBanner';
+import LanguagePackPrompt from './LanguagePackPrompt';
 import PackPrompt from './PackPrompt';
 
 /** Says how the query was understood and what limits its results. */
@@ -24,14 +23,7 @@ export default function SearchNotices({result}) {
         description={t('search.textPackMissing')}
       />
       {missingPackLanguage && (
-        <PackPrompt
-          packId={getTranslationPackId(missingPackLanguage)}
-          icon={Languages}
-          title={t('search.languagePack', {
-            language: getLanguage(missingPackLanguage).name,
-          })}
-          description={t('search.languagePackMissing')}
-        />
+        <LanguagePackPrompt languageCode={missingPackLanguage} />
       )}
       {translatedQuery && (
         <Banner

@@ -8,8 +8,10 @@ import Thumbnail from '../../components/Thumbnail';
 import Touchable from '../../components/Touchable';
 import {useSuggestions} from '../../hooks/search/useSearchResults';
 import {useFormat} from '../../hooks/useFormat';
+import {DEFAULT_LANGUAGE} from '../../languages';
 import {radii, spacing} from '../../styles/theme';
 import IndexingBanner from './IndexingBanner';
+import LanguagePackPrompt from './LanguagePackPrompt';
 
 const SUGGESTION_COUNT = 18;
 
@@ -33,7 +35,7 @@ function SuggestionTile({suggestion: {label, count, item}, onSelect}) {
 
 /** The Search tab before a query: the things that this gallery contains. */
 export default function SearchSuggestions({onSelect}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const suggestionsQuery = useSuggestions('', SUGGESTION_COUNT);
   return (
     <>
@@ -48,9 +50,11 @@ export default function SearchSuggestions({onSelect}) {
             />
           ) : (
             <ScrollView
-              contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag">
+              {i18n.language !== DEFAULT_LANGUAGE && (
+                <LanguagePackPrompt languageCode={i18n.language} />
+              )}
               <AppText variant="heading" role="heading" style={styles.heading}>
                 {t('search.inGallery')}
               </AppText>
@@ -72,9 +76,12 @@ export default function SearchSuggestions({onSelect}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.md},
-  heading: {margin: spacing.xs, marginVertical: spacing.md},
-  tiles: {flexDirection: 'row', flexWrap: 'wrap'},
+  heading: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.md,
+  },
   tile: {
     width: '33.33%',
     paddingHorizontal: spacing.xs,

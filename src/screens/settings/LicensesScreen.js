@@ -11,6 +11,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import Sheet from '../../components/Sheet';
 import {useServiceQuery} from '../../hooks/useServiceQuery';
 import {spacing} from '../../styles/theme';
+import {isolateLeftToRight} from '../../utils/isolateLeftToRight';
 
 const loadLicenses = async () =>
   (await import('../../assets/licenses.generated.json')).default;
@@ -31,7 +32,7 @@ export default function LicensesScreen() {
             keyExtractor={entry => entry.name}
             renderItem={({item}) => (
               <ListRow
-                title={item.name}
+                title={isolateLeftToRight(item.name)}
                 description={item.license}
                 onPress={() => setOpenEntry(item)}
                 style={styles.row}
@@ -42,7 +43,7 @@ export default function LicensesScreen() {
       </QueryView>
       <Sheet
         isVisible={openEntry !== null}
-        title={openEntry?.name}
+        title={openEntry && isolateLeftToRight(openEntry.name)}
         onClose={closeSheet}
         footer={
           <Button
@@ -51,7 +52,11 @@ export default function LicensesScreen() {
             onPress={closeSheet}
           />
         }>
-        <AppText variant="footnote" color="textSecondary" selectable>
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          selectable
+          style={styles.text}>
           {openEntry?.text}
         </AppText>
       </Sheet>
@@ -61,4 +66,5 @@ export default function LicensesScreen() {
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: spacing.lg},
+  text: {writingDirection: 'ltr'},
 });

@@ -22,9 +22,12 @@ export default function FailureList({failures}) {
           icon={CircleAlert}
           tone="trash"
           message={describeVaultError({code}, t)}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={MAX_NAME_COUNT + 1}>
             {[t('common.items', {count: group.length}), ...fileNames].join(
-              ' · ',
+              '\n',
             )}
           </AppText>
         </Banner>

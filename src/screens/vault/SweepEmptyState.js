@@ -21,7 +21,7 @@ export default function SweepEmptyState() {
   }
   // Indexing is also 'done' with photos unread when only the OCR pack is missing.
   if (phase === 'waitingForModels' || phase === 'done') {
-    return <ModelPrompt />;
+    return <ModelPrompt icon={ScanSearch} title={t('vault.facts.sweep')} />;
   }
   return (
     <>

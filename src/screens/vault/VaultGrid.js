@@ -1,12 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {sumBy} from 'es-toolkit';
 import {useCallback} from 'react';
+import Grid from '../../components/Grid';
 import SelectionHeader from '../../components/SelectionHeader';
 import {useCountAndSize} from '../../hooks/clean/useCountAndSize';
 import SweepCard from './SweepCard';
 import VaultTile from './VaultTile';
-
-const NO_POSITION_ANCHOR = {disabled: true};
 
 /** The items under the sweep card. They are selectable when `selectedKeys` is given; `action` goes beside their count. */
 export default function VaultGrid({
@@ -41,13 +39,11 @@ export default function VaultGrid({
     </>
   );
   return (
-    <FlashList
+    <Grid
       data={items}
-      numColumns={3}
       keyExtractor={item => item.id}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
     />
   );
 }

@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ConfirmSheet from '../../../components/ConfirmSheet';
+import Grid from '../../../components/Grid';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -53,7 +53,7 @@ export default function MonthsScreen({navigation}) {
           months.length === 0 ? (
             <NothingLeft />
           ) : (
-            <FlashList
+            <Grid
               data={months}
               numColumns={2}
               keyExtractor={totals => totals.month}

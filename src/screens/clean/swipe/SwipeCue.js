@@ -32,7 +32,7 @@ export default function SwipeCue({decision, offsetX}) {
       style={[styles.overlay, {alignItems, borderColor: color}, fadeStyle]}>
       <View style={[styles.cue, {borderColor: color}]}>
         <Icon color={color} size={28} strokeWidth={2.4} />
-        <AppText variant="subtitle" color={color}>
+        <AppText variant="subtitle" color={color} maxFontSizeMultiplier={1}>
           {t(`clean.swipe.${decision}`)}
         </AppText>
       </View>

@@ -91,6 +91,7 @@ export default function SwipeSummary({deckId, deck, onContinue}) {
         onBack={deck.isComplete ? undefined : onContinue}>
         <IconButton
           icon={Undo2}
+          isDirectional
           label={t('clean.swipe.undo')}
           disabled={deck.currentIndex === 0}
           onPress={undoSwipe}
