@@ -25,6 +25,7 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- hasFragileUserData makes the uninstall dialog offer to keep the app's data, which holds the vault. -->
+    <!-- react-native-compressor's MP3 encoder declares allowBackup="true", so the merger needs tools:replace. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -34,7 +35,8 @@
         android:label="@string/app_name"
         android:supportsRtl="true"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:allowBackup">
 
         <activity
             android:name=".MainActivity"
