@@ -17,6 +17,10 @@ const SYSTEM_BY_METHOD = {
   'WidgetBridge.prepareImageDirectory': 'ios',
   'WidgetBridge.publishSnapshot': 'ios',
 };
+const SYSTEM_BY_EVENT = {
+  'IndexScheduler.taskStarted': 'ios',
+  'MediaAccess.galleryChanged': 'android',
+};
 const ANDROID_PACKAGE = 'android/app/src/main/java/app/rollsift';
 
 const listMatches = (sources, pattern) =>
@@ -34,15 +38,23 @@ function checkRegistration(kotlinSources) {
 }
 
 /** Event names have the form Module.event. */
-function checkEventNames(javaScriptSources, nativeSources, moduleNames) {
+function checkEventNames(javaScriptSources, sourcesBySystem, moduleNames) {
   const pattern = new RegExp(
     `['"]((?:${moduleNames.join('|')})\\.\\w+)['"]`,
     'g',
   );
-  return xor(
-    listMatches(javaScriptSources, pattern),
-    listMatches(nativeSources, pattern),
-  ).map(name => `Event ${name} is not both emitted and subscribed to`);
+  const subscribedNames = listMatches(javaScriptSources, pattern);
+  return Object.entries(sourcesBySystem).flatMap(([system, sources]) =>
+    xor(
+      subscribedNames.filter(
+        name => (SYSTEM_BY_EVENT[name] ?? system) === system,
+      ),
+      listMatches(sources, pattern),
+    ).map(
+      name =>
+        `Event ${name} is not both emitted and subscribed to on ${system}`,
+    ),
+  );
 }
 
 function checkErrorCodes() {
@@ -80,10 +92,12 @@ export function checkModuleAgreement() {
     ...checkRegistration(kotlinSources),
     ...checkEventNames(
       javaScriptSources,
-      [
-        ...kotlinSources,
-        ...swiftSources.filter(source => source.includes('RCTEventEmitter {')),
-      ],
+      {
+        android: kotlinSources,
+        ios: swiftSources.filter(source =>
+          source.includes('RCTEventEmitter {'),
+        ),
+      },
       moduleNames,
     ),
     ...checkErrorCodes(),
