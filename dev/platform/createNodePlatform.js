@@ -55,7 +55,7 @@ export function createNodePlatform(device, {packBaseUrl}) {
   const database = createDatabase(device, {files, onExit});
   const inference = createInference(device, {onExit});
   const members = {
-    ...createSystemServices(device, {subscribe}),
+    ...createSystemServices(device, {files, subscribe}),
     files,
     database: {
       ...database,

@@ -10,6 +10,11 @@ const ERROR_CODES = [
   [/^SQLITE_FULL/, ErrorCode.DISK_FULL],
 ];
 
+// better-sqlite3 compiles these in; nitro-sqlite does not.
+const ABSENT_MODULE_PATTERN = /\busing\s+(fts\d|rtree|geopoly)/i;
+const ABSENT_FUNCTION_PATTERN =
+  /\b(a?(cos|sin|tan)h?|atan2|ceil|ceiling|degrees|exp|floor|ln|log|log2|log10|median|mod|percentile\w*|pi|pow|power|radians|soundex|sqrt|trunc)\(/i;
+
 // nitro-sqlite binds whole numbers as INTEGER; better-sqlite3 does so only for a BigInt.
 function toBindValue(value, index) {
   if (typeof value === 'boolean' || Number.isSafeInteger(value)) {
@@ -46,9 +51,14 @@ function convertBlobs(row) {
 
 function createConnection(device, sqlite) {
   function prepareStatement(sql) {
-    if (/\busing\s+(fts\d|rtree)/i.test(sql)) {
+    if (ABSENT_MODULE_PATTERN.test(sql)) {
       throw new Error(
         `The phone's SQLite lacks the module of statement "${sql}"`,
+      );
+    }
+    if (ABSENT_FUNCTION_PATTERN.test(sql)) {
+      throw new Error(
+        `The phone's SQLite lacks a function of statement "${sql}"`,
       );
     }
     return sqlite.prepare(sql);
@@ -118,6 +128,7 @@ export function createDatabase(device, {files, onExit}) {
       const sqlite = new Database(requireClosed(name));
       // better-sqlite3 enables foreign keys at build time; the phone's SQLite does not.
       sqlite.exec('PRAGMA foreign_keys = OFF');
+      sqlite.exec('PRAGMA temp_store = MEMORY');
       openDatabases.set(name, sqlite);
       return createConnection(device, sqlite);
     },

@@ -3,7 +3,7 @@ import http from 'node:http';
 import {pipeline} from 'node:stream/promises';
 import {createError, ErrorCode} from '../../src/utils/errors';
 
-/** Implements `files.download`. As on the phone, a failed transfer leaves its partial file. */
+/** Implements `files.download`. As on Android, a failed transfer leaves its partial file. */
 export async function downloadFile(
   device,
   {url, path, onProgress, signal, exitSignal, allocateBytes},
@@ -32,6 +32,11 @@ export async function downloadFile(
     const response = await new Promise((resolve, reject) =>
       request.on('response', resolve).on('error', reject),
     );
+    // react-native-fs writes no file for an error status.
+    if (response.statusCode >= 300) {
+      response.destroy();
+      return {statusCode: response.statusCode};
+    }
     let receivedBytes = 0;
     response.on('data', chunk => {
       receivedBytes += chunk.length;

@@ -2,10 +2,11 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {setImmediate} from 'node:timers/promises';
-import {pick} from 'es-toolkit';
+import {pick, uniq} from 'es-toolkit';
 import {createError, ErrorCode} from '../../src/utils/errors';
 import {renderImage, renderThumbnail} from '../media/renderImage';
 import {validatePixelOptions} from './validatePixelOptions';
+import {validateResource} from './validateResource';
 
 const MAX_OUTPUT_PIXEL_COUNT = 4194304;
 const ASSET_FIELDS = [
@@ -36,18 +37,14 @@ export function createGallery(device, {files, subscribe}) {
   const getUri = assetId =>
     `${isAndroid ? 'content://media/' : 'ph://'}${encodeURIComponent(assetId)}`;
 
-  function requireAccess() {
-    if (!['granted', 'partial'].includes(state.libraryAccess)) {
+  function requireAccess(acceptedStatuses = ['granted', 'partial']) {
+    if (!acceptedStatuses.includes(state.libraryAccess)) {
       throw createError(
         ErrorCode.ACCESS_DENIED,
         `Library access is "${state.libraryAccess}"`,
       );
     }
   }
-
-  // Partial access stands for an empty selection, so the gallery appears to have no assets.
-  const filterVisible = records =>
-    state.libraryAccess === 'granted' ? records.filter(Boolean) : [];
 
   async function toAssets(records) {
     await setImmediate();
@@ -60,7 +57,8 @@ export function createGallery(device, {files, subscribe}) {
 
   function requireRecord(assetId, findRecord = catalog.findRecord) {
     requireAccess();
-    const [record] = filterVisible([findRecord(assetId)]);
+    // Partial access stands for an empty selection.
+    const record = state.libraryAccess === 'granted' && findRecord(assetId);
     if (!record) {
       throw createError(
         ErrorCode.ASSET_NOT_FOUND,
@@ -133,8 +131,6 @@ export function createGallery(device, {files, subscribe}) {
     maxTrashBatchSize,
     canRestore: isAndroid,
     subscribe: listener => subscribe('galleryChanged', () => listener()),
-    getImageUri: (item, maxSide) =>
-      `${getUri(item.assetId)}?maxSide=${maxSide}`,
     getPlaybackUri: async assetId =>
       getUri((await getLocalAsset(assetId)).assetId),
     getLocation: async assetId =>
@@ -144,6 +140,13 @@ export function createGallery(device, {files, subscribe}) {
     requestTrash: assetIds =>
       requestChange('trash', assetIds, catalog.findRecord),
 
+    getImageUri({assetId, uri}, maxSide) {
+      if (!uri) {
+        throw new Error(`The item with assetId "${assetId}" has no uri`);
+      }
+      return `${uri}?maxSide=${maxSide}`;
+    },
+
     async requestRestore(assetIds) {
       if (!isAndroid) {
         throw new Error('iOS has no restore request');
@@ -152,20 +155,20 @@ export function createGallery(device, {files, subscribe}) {
     },
 
     async listAssets({cursor, limit}) {
-      requireAccess();
+      requireAccess(['granted']);
       const records = catalog.listRecords();
       // An offset, as on Android: a change during paging shifts the following pages.
       const offset = Number(cursor ?? 0);
-      const assets = await toAssets(
-        filterVisible(records.slice(offset, offset + limit)),
-      );
+      const assets = await toAssets(records.slice(offset, offset + limit));
       const hasNextPage = assets.length > 0 && offset + limit < records.length;
       return {assets, nextCursor: hasNextPage ? String(offset + limit) : null};
     },
 
     async getAssets(assetIds) {
-      requireAccess();
-      return toAssets(filterVisible(assetIds.map(catalog.findRecord)));
+      requireAccess(['granted']);
+      // The phone does not keep the order of assetIds.
+      const records = uniq(assetIds).map(catalog.findRecord).filter(Boolean);
+      return toAssets(records.reverse());
     },
 
     async readPixels(assetId, options) {
@@ -213,8 +216,11 @@ export function createGallery(device, {files, subscribe}) {
 
     async importOriginal({resources, takenAt, location, isFavorite}) {
       requireAccess();
+      resources.forEach(validateResource);
+      // Android stores one file and reads the location from it.
+      const storedResources = isAndroid ? resources.slice(0, 1) : resources;
       const [primary, ...extraResources] = await Promise.all(
-        resources.map(resource =>
+        storedResources.map(resource =>
           copyResource(resource, catalog.mediaDirectory, randomUUID()),
         ),
       );
@@ -222,7 +228,7 @@ export function createGallery(device, {files, subscribe}) {
         {
           ...pick(primary, ['path', 'fileName']),
           ...(takenAt && {takenAt}),
-          ...(location && {location}),
+          ...(location && !isAndroid && {location}),
           assetId: `imports/${path.basename(primary.path)}`,
           modifiedAt: device.getTime(),
           isFavorite: Boolean(isFavorite),

@@ -2,12 +2,14 @@ import {setImmediate} from 'node:timers/promises';
 import {mapValues} from 'es-toolkit';
 import {InferenceSession, Tensor} from 'onnxruntime-node';
 
+const isSubarray = array => array.byteLength !== array.buffer.byteLength;
+
 function toTensor({type, data, dims}, name) {
   if (['float16', 'string'].includes(type)) {
     throw new Error(`Feed "${name}" has the unsupported type ${type}`);
   }
   // onnxruntime-react-native ignores byteOffset and would read other values.
-  if (data.byteLength !== data.buffer.byteLength) {
+  if (isSubarray(data)) {
     throw new Error(
       `Feed "${name}" is a subarray: byteOffset ${data.byteOffset}, byteLength ${data.byteLength} of ${data.buffer.byteLength}`,
     );
@@ -37,6 +39,10 @@ export function createInference(device, {onExit}) {
 
   return {
     async createSession(pathOrBytes) {
+      // onnxruntime-react-native parses the whole buffer.
+      if (typeof pathOrBytes !== 'string' && isSubarray(pathOrBytes)) {
+        throw new Error('pathOrBytes is a subarray; expected a whole array');
+      }
       const session = await recordBusyTime(() =>
         InferenceSession.create(pathOrBytes, {
           intraOpNumThreads: device.state.inferenceThreadCount,

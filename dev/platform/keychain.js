@@ -20,19 +20,20 @@ export function createKeychain({state, update, showDialog}) {
     }
   }
 
+  const removeKey = async () =>
+    update({keychainKey: null, isKeyInvalidated: false});
+
   return {
     hasScreenLock: async () => state.hasScreenLock,
-    removeKey: async () => update({keychainKey: null, isKeyInvalidated: false}),
+    removeKey,
 
     async storeKey(key, prompt) {
+      await removeKey();
       // iOS writes an item without a prompt, but only on a device with a passcode.
       if (state.os === 'android' || !state.hasScreenLock) {
         await authenticateUser(prompt);
       }
-      update({
-        keychainKey: Buffer.from(key).toString('hex'),
-        isKeyInvalidated: false,
-      });
+      update({keychainKey: Buffer.from(key).toString('hex')});
     },
 
     async readKey(prompt) {

@@ -68,7 +68,7 @@ function createNotifications({state, update, getTime, deliverDueReminder}) {
 }
 
 /** The members of the platform that only read or write the device's state. */
-export function createSystemServices(device, {subscribe}) {
+export function createSystemServices(device, {files, subscribe}) {
   const {state, update} = device;
   const widgetDirectory = path.join(device.stateDirectory, 'widgets');
   mkdirSync(widgetDirectory, {recursive: true});
@@ -107,6 +107,11 @@ export function createSystemServices(device, {subscribe}) {
     },
     share: {
       async shareFile(file) {
+        if (!file.path.startsWith(files.cacheDirectory + path.sep)) {
+          throw new Error(
+            `path ${file.path} is outside cacheDirectory, which Android cannot share`,
+          );
+        }
         await access(file.path);
         await device.showDialog('share', file);
       },

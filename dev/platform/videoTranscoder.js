@@ -97,6 +97,12 @@ export function createVideoTranscoder({os, exitSignal}) {
     },
 
     async transcode({onProgress, signal, ...request}) {
+      if (![request.videoBitrate, request.takenAt].every(Number.isFinite)) {
+        throw createError(
+          ErrorCode.TRANSCODE_FAILED,
+          `videoBitrate ${request.videoBitrate} and takenAt ${request.takenAt} must be numbers`,
+        );
+      }
       const durationSeconds = await readDurationSeconds(
         request.inputPath,
       ).catch(error => {

@@ -21,7 +21,14 @@ async function writeCompressedJpeg(path, quality) {
   return decodeURI(uri.replace(/^file:\/+/, '/'));
 }
 
+/** The library's errors have no code. */
+function rethrowWithCode(error) {
+  throw error.code
+    ? error
+    : createError(ErrorCode.DECODE_FAILED, error.message, error);
+}
+
 export const imageCompressor = {
   compressJpeg: (path, {quality}) =>
-    withDiskFullCode(writeCompressedJpeg(path, quality)),
+    withDiskFullCode(writeCompressedJpeg(path, quality)).catch(rethrowWithCode),
 };

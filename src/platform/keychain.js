@@ -39,10 +39,17 @@ const rethrowWithCode = errorCodes => error => {
   throw createError(code, error.message, error);
 };
 
+async function removeKey() {
+  await resetGenericPassword({service: SERVICE});
+}
+
 export const keychain = {
   hasScreenLock: () => isPasscodeAuthAvailable(),
+  removeKey,
 
   async storeKey(key, prompt) {
+    // Android would encrypt with the previous keystore key, even an invalidated one.
+    await removeKey();
     await setGenericPassword(ACCOUNT, fromByteArray(key), {
       ...createOptions(prompt),
       accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
@@ -57,9 +64,5 @@ export const keychain = {
       rethrowWithCode(READ_ERROR_CODES),
     );
     return credentials ? toByteArray(credentials.password) : null;
-  },
-
-  async removeKey() {
-    await resetGenericPassword({service: SERVICE});
   },
 };

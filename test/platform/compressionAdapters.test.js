@@ -30,6 +30,17 @@ test('rejects an empty compressor result', async () => {
   ).rejects.toMatchObject({code: 'TRANSCODE_FAILED'});
 });
 
+test('rejects with DECODE_FAILED when the compressor cannot read the photo', async () => {
+  const {platform, hybridObjects} = await startPhone({os: 'android'});
+  hybridObjects.Compressor.image_compress.mockRejectedValue(
+    new Error('bitmap is null'),
+  );
+
+  await expect(
+    platform.imageCompressor.compressJpeg('/phone/in.jpg', {quality: 0.8}),
+  ).rejects.toMatchObject({code: 'DECODE_FAILED'});
+});
+
 test('reports only the progress of its own output', async () => {
   const {platform, emitEvent} = await startPhone({os: 'android'});
   const onProgress = jest.fn();

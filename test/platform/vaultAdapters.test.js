@@ -37,6 +37,16 @@ test('rejects altered ciphertext with INTEGRITY_FAILED', async () => {
   ).rejects.toMatchObject({code: 'INTEGRITY_FAILED'});
 });
 
+test('removes the previous key before storing a key', async () => {
+  const {platform, nativeModules} = await startPhone({os: 'android'});
+
+  await platform.keychain.storeKey(MESSAGE.key, PROMPT);
+
+  expect(
+    nativeModules.RNKeychainManager.resetGenericPasswordForOptions,
+  ).toHaveBeenCalledTimes(1);
+});
+
 test('stores the key in hardware behind authentication', async () => {
   const {platform, nativeModules} = await startPhone({os: 'android'});
 

@@ -29,6 +29,14 @@ test('rejects an FTS5 table', async () => {
   ).rejects.toThrow('lacks the module');
 });
 
+test('rejects a math function', async () => {
+  const {connection} = await openDatabase();
+
+  await expect(connection.execute('SELECT sqrt(4)')).rejects.toThrow(
+    'lacks a function',
+  );
+});
+
 test('rolls back a batch whose later statement fails', async () => {
   const {connection} = await openDatabase();
   const insert = {sql: 'INSERT INTO items VALUES (1)'};

@@ -107,10 +107,32 @@ test('rejects a trash request above the Android batch size', async () => {
   await expect(gallery.requestTrash(assetIds)).rejects.toThrow('1 to 2000');
 });
 
-test('rejects listing with ACCESS_DENIED without permission', async () => {
-  const {gallery} = openGallery({}, {libraryAccess: 'denied'});
+test.each(['denied', 'partial'])(
+  'rejects listing with ACCESS_DENIED when access is %s',
+  async libraryAccess => {
+    const {gallery} = openGallery({}, {libraryAccess});
 
-  await expect(
-    gallery.listAssets({cursor: null, limit: 1}),
-  ).rejects.toMatchObject({code: 'ACCESS_DENIED'});
+    await expect(
+      gallery.listAssets({cursor: null, limit: 1}),
+    ).rejects.toMatchObject({code: 'ACCESS_DENIED'});
+  },
+);
+
+test('ignores the location of an import on Android', async () => {
+  const {gallery, galleryDirectory} = openGallery({
+    'a.jpg': await createImage().jpeg().toBuffer(),
+  });
+  const resource = {
+    path: `${galleryDirectory}/a.jpg`,
+    role: 'primary',
+    fileName: 'a.jpg',
+    mimeType: 'image/jpeg',
+  };
+
+  const assetId = await gallery.importOriginal({
+    resources: [resource],
+    location: {lat: 1, lon: 2},
+  });
+
+  expect(await gallery.getLocation(assetId)).toBeNull();
 });

@@ -130,6 +130,7 @@ export const createNativeModules = permissionStatuses => ({
   RNKeychainManager: {
     getGenericPasswordForOptions: resolveWith(false),
     isPasscodeAuthAvailable: resolveWith(true),
+    resetGenericPasswordForOptions: resolveWith(true),
     setGenericPasswordForOptions: resolveWith({}),
   },
   RNLocalize: {getLocales: () => [{languageTag: 'en-US'}]},

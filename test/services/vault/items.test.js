@@ -34,7 +34,7 @@ test('restores the bytes, name, date, location and favourite mark', async () => 
     location,
     isFavorite: true,
   });
-  const app = await createVaultApp({assets: [photo], isMoved: true});
+  const app = await createVaultApp({os: 'ios', assets: [photo], isMoved: true});
   const {gallery} = app.platform;
 
   await app.services.vault.restoreItems(listVaultItemIds(app));
