@@ -1,7 +1,10 @@
 import {VECTOR_SIZE, ZERO_POINT} from '../../src/services/content/vectors';
 
-/** Adds the inputs of a block of stored codes and of the queries, and their cosines [query, row]. */
-export function addCosines(builder) {
+/**
+ * Adds the inputs of a block of stored codes and of the queries, and their cosines [query, row].
+ * `selectAxes` can reduce both operands to the axes that matter.
+ */
+export function addCosines(builder, selectAxes = codes => codes) {
   const zeroPoint = builder.addConstant(Uint8Array.of(ZERO_POINT), []);
   const queryCodes = builder.addInput('queryCodes', 'UINT8', [
     'queries',
@@ -9,8 +12,8 @@ export function addCosines(builder) {
   ]);
   // Both operands are unsigned because the signed kernel saturates on AVX2.
   const products = builder.addNode('MatMulInteger', [
-    builder.addInput('codes', 'UINT8', ['rows', VECTOR_SIZE]),
-    builder.addNode('Transpose', [queryCodes]),
+    selectAxes(builder.addInput('codes', 'UINT8', ['rows', VECTOR_SIZE])),
+    builder.addNode('Transpose', [selectAxes(queryCodes)]),
     zeroPoint,
     zeroPoint,
   ]);
@@ -22,6 +25,15 @@ export function addCosines(builder) {
     scaledByRow,
     builder.addInput('queryScales', 'FLOAT', ['queries', 1]),
   ]);
+}
+
+/** Outputs each row's lowest cosine over the queries, so that a match needs all of them. */
+export function addScoreOutput(builder, cosines) {
+  const scores = builder.addNode('ReduceMin', [cosines], {
+    axes: [0],
+    keepdims: 0,
+  });
+  builder.addOutput('scores', 'FLOAT', ['rows'], scores);
 }
 
 /** Counts the values of at least the input "minCosine" along the last axis. */

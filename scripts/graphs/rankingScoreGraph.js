@@ -1,13 +1,9 @@
 import {GraphBuilder} from '../onnx/GraphBuilder';
-import {addCosines} from './rankingCosines';
+import {addCosines, addScoreOutput} from './rankingCosines';
 
-/** Each row's lowest cosine over the queries, so that a match needs all of them. */
+/** Scores a block of codes against any queries. */
 export default function buildRankingScoreGraph() {
   const builder = new GraphBuilder();
-  const scores = builder.addNode('ReduceMin', [addCosines(builder)], {
-    axes: [0],
-    keepdims: 0,
-  });
-  builder.addOutput('scores', 'FLOAT', ['rows'], scores);
+  addScoreOutput(builder, addCosines(builder));
   return builder.serializeModel();
 }

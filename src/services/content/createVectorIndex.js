@@ -75,11 +75,7 @@ export function createVectorIndex(platform, repository) {
     searchVectors: (queries, options) =>
       runLoaded(async () =>
         refineOrder(
-          await ranker.rankRows(
-            matrix.blocks,
-            createQueryFeeds(queries),
-            options,
-          ),
+          await ranker.rankRows(matrix.blocks, queries, options),
           queries,
         ),
       ),

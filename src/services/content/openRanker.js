@@ -1,14 +1,25 @@
+import {range} from 'es-toolkit';
 import nearestGraph from '../../assets/graphs/rankingNearest.generated';
 import scoreGraph from '../../assets/graphs/rankingScore.generated';
 import sortGraph from '../../assets/graphs/rankingSort.generated';
+import sparseScoreGraph from '../../assets/graphs/rankingSparseScore.generated';
 import {createBundledSession} from '../createBundledSession';
 import {BLOCK_ROW_COUNT} from './createCodeMatrix';
 import {VECTOR_SIZE, quantizeVector} from './vectors';
+
+// Beyond this, gathering the used axes takes longer than the whole product.
+const MAX_SPARSE_AXIS_COUNT = 6;
 
 const createFloatTensor = (data, dims = [data.length]) => ({
   type: 'float32',
   data,
   dims,
+});
+
+const createIntegerTensor = values => ({
+  type: 'int32',
+  data: Int32Array.from(values),
+  dims: [values.length],
 });
 
 const createCodeTensor = data => ({
@@ -24,10 +35,10 @@ const createBlockFeeds = block => ({
 
 const createLimitFeeds = ({minCosine, limit}) => ({
   minCosine: createFloatTensor(Float32Array.of(minCosine)),
-  limit: {type: 'int32', data: Int32Array.of(limit), dims: [1]},
+  limit: createIntegerTensor([limit]),
 });
 
-/** Quantises query vectors for the ranker's functions. */
+/** Quantises query vectors for `findNearestRows`. */
 export function createQueryFeeds(vectors) {
   const codes = new Uint8Array(vectors.length * VECTOR_SIZE);
   const scales = new Float32Array(vectors.length);
@@ -45,26 +56,39 @@ export function createQueryFeeds(vectors) {
 /** Opens the ONNX graphs that compare queries with a code matrix. */
 export async function openRanker(platform) {
   const sessions = await Promise.all(
-    [scoreGraph, sortGraph, nearestGraph].map(graph =>
+    [scoreGraph, sparseScoreGraph, sortGraph, nearestGraph].map(graph =>
       createBundledSession(platform, graph),
     ),
   );
-  const [scoreSession, sortSession, nearestSession] = sessions;
+  const [scoreSession, sparseScoreSession, sortSession, nearestSession] =
+    sessions;
+
+  /** Returns a function from a block to its scores. Most concepts use only two axes. */
+  function createBlockScorer(queries) {
+    const axes = range(VECTOR_SIZE).filter(axis =>
+      queries.some(query => query[axis] !== 0),
+    );
+    const feeds = createQueryFeeds(queries);
+    const isSparse = axes.length <= MAX_SPARSE_AXIS_COUNT;
+    if (isSparse) {
+      feeds.axes = createIntegerTensor(axes);
+    }
+    const session = isSparse ? sparseScoreSession : scoreSession;
+    return async block =>
+      (await session.run({...feeds, ...createBlockFeeds(block)})).scores.data;
+  }
 
   return {
     /** `[{mediaId, score}]`, best first; the score is the lowest cosine over the queries. */
-    async rankRows(blocks, queryFeeds, {minCosine, limit}) {
+    async rankRows(blocks, queries, {minCosine, limit}) {
       if (blocks.length === 0) {
         return [];
       }
+      const scoreBlock = createBlockScorer(queries);
       const scores = new Float32Array(blocks.length * BLOCK_ROW_COUNT);
       const mediaIds = new Int32Array(scores.length);
       for (const [index, block] of blocks.entries()) {
-        const output = await scoreSession.run({
-          ...queryFeeds,
-          ...createBlockFeeds(block),
-        });
-        scores.set(output.scores.data, index * BLOCK_ROW_COUNT);
+        scores.set(await scoreBlock(block), index * BLOCK_ROW_COUNT);
         mediaIds.set(block.mediaIds, index * BLOCK_ROW_COUNT);
       }
       const {topRows, topScores} = await sortSession.run({

@@ -49,6 +49,18 @@ test('ranks the vectors that reach minCosine', async () => {
   ]);
 });
 
+test('ranks by a query that uses many axes', async () => {
+  const components = range(1, 20);
+  const index = await createIndex([[1], components, range(1, 12)]);
+
+  const hits = await index.searchVectors(
+    [createUnitVector(components)],
+    SEARCH_OPTIONS,
+  );
+
+  expect(getMediaIds(hits)).toEqual([2, 3]);
+});
+
 test('requires every query to match', async () => {
   const index = await createIndex([[1], [0, 1], [1, 1]]);
 
