@@ -9,6 +9,7 @@ const PRAGMAS = [
   'synchronous = NORMAL',
   'foreign_keys = ON',
   'secure_delete = ON',
+  'cache_size = -16000',
 ];
 
 async function applyMigrations(connection) {

@@ -8,7 +8,7 @@ import {MIN_SEARCH_COSINE, computeCosine} from './vectors';
 const MIN_SIMILAR_COSINE = 0.45;
 const MAX_SIMILAR_COUNT = 60;
 const DEFAULT_NEIGHBOR_COUNT = 8;
-const MIN_SUGGESTION_CANDIDATE_COUNT = 48;
+const MIN_SUGGESTION_CANDIDATE_COUNT = 120;
 
 /** Gives each suggestion its best item that no earlier suggestion shows, if it has one. */
 function assignCovers(suggestions) {
