@@ -1,7 +1,7 @@
 // Each function returns an SQL condition on the mediaItems table named `alias`.
 
 export const BLURRY_THRESHOLD = 0.25;
-export const DARK_THRESHOLD = 0.12;
+const DARK_THRESHOLD = 0.12;
 
 const MIN_SCREEN_SHARPNESS = 0.5;
 // The two halves can disagree on the time zone, and cameras reuse file names.

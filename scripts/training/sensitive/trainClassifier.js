@@ -30,7 +30,7 @@ function printReport(samples, classifier) {
       ...sample,
       flag: classifySignals(sample.signals, classifier),
     }));
-  const summarize = group => ({
+  const summarizeGroup = group => ({
     sampleCount: group.length,
     correctCount: group.filter(({flag, type}) => (flag?.type ?? null) === type)
       .length,

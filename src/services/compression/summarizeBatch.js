@@ -1,6 +1,6 @@
 import {sumBy} from 'es-toolkit';
 
-export function isUnfinishedJob({status}) {
+function isUnfinishedJob({status}) {
   return status === 'queued' || status === 'running';
 }
 

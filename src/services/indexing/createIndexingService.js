@@ -7,6 +7,7 @@ import {subscribeToForeground} from '../../utils/subscribeToForeground';
 import {createIndexStages} from './createIndexStages';
 import {MAX_ATTEMPT_COUNT} from './createItemIndexer';
 import {indexPendingItems} from './indexPendingItems';
+import {resetOutdatedStages} from './resetOutdatedStages';
 
 const STATUS_INTERVAL_MS = 250;
 const INDEX_EVENT_INTERVAL_MS = 5000;
@@ -90,22 +91,6 @@ export function createIndexingService(services) {
     emitIndexChange();
   }
 
-  async function resetOutdatedStages(stages, isForced) {
-    for (const stage of stages) {
-      if (
-        isForced ||
-        (await repository.getModelVersion(stage.name)) !==
-          stage.getModelVersion()
-      ) {
-        // The empty version makes the next run repeat a reset that a kill interrupted.
-        await repository.resetStage(stage.name, '');
-        await stage.clearIndex();
-        await repository.resetStage(stage.name, stage.getModelVersion());
-        events.emit('indexChanged');
-      }
-    }
-  }
-
   async function publishRestingStatus(stages) {
     const counts = await repository.countItems();
     let phase = 'done';
@@ -158,7 +143,7 @@ export function createIndexingService(services) {
     try {
       await packs.verifyInstalledPacks();
       const stages = listAvailableStages();
-      await resetOutdatedStages(stages, isForced);
+      await resetOutdatedStages({repository, events, stages, isForced});
       if (shouldRetryFailedItems) {
         await repository.retryFailedItems(MAX_ATTEMPT_COUNT);
         shouldRetryFailedItems = false;

@@ -3,7 +3,7 @@ import {ErrorCode} from '../../utils/errors';
 import {DECODE_TIMEOUT} from '../library/readPixels';
 
 export const MAX_ATTEMPT_COUNT = 3;
-export const ITEM_TIMEOUT_MS = 120000;
+const ITEM_TIMEOUT_MS = 120000;
 const MAX_CONSECUTIVE_ERROR_COUNT = 3;
 const ITEM_ERROR_CODES = [
   ErrorCode.DECODE_FAILED,

@@ -52,11 +52,14 @@ function segmentUnits(table, units) {
   const bestFrom = [];
   bestFrom[units.length] = {cost: 0, segments: []};
   for (let start = units.length - 1; start >= 0; start--) {
-    const prepend = (segment, cost) => {
+    const prependSegment = (segment, cost) => {
       const rest = bestFrom[start + segment.units.length];
       return {cost: cost + rest.cost, segments: [segment, ...rest.segments]};
     };
-    let best = prepend({units: [units[start]], english: null}, UNKNOWN_COST);
+    let best = prependSegment(
+      {units: [units[start]], english: null},
+      UNKNOWN_COST,
+    );
     const maxLength = units[start].isUnspaced
       ? MAX_PHRASE_CHARACTER_COUNT
       : MAX_PHRASE_WORD_COUNT;
@@ -67,7 +70,8 @@ function segmentUnits(table, units) {
     ) {
       const match = matchPhrase(table, units.slice(start, end));
       const candidate =
-        match && prepend(match, 1 + (match.isExact ? 0 : INFLECTION_COST));
+        match &&
+        prependSegment(match, 1 + (match.isExact ? 0 : INFLECTION_COST));
       best = candidate && candidate.cost <= best.cost ? candidate : best;
     }
     bestFrom[start] = best;

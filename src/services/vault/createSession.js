@@ -108,7 +108,7 @@ export function createSession({platform, storage, keys, onItemsChanged}) {
   }
 
   function decryptSection(file, section, {signal, onProgress} = {}) {
-    const extract = async directory => {
+    const extractResources = async directory => {
       const path = `${directory}/${getTemporaryFileName(section, 0)}`;
       let decryptedBytes = 0;
       await file.extractSection(section, path, length => {
@@ -118,7 +118,7 @@ export function createSession({platform, storage, keys, onItemsChanged}) {
       });
       return {uri: files.getUri(path), release: () => files.remove(directory)};
     };
-    return runTask(extract, {keepOutput: true});
+    return runTask(extractResources, {keepOutput: true});
   }
 
   // A damaged thumbnail says nothing about the original, so it does not mark the item.

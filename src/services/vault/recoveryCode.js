@@ -9,7 +9,7 @@ const RECOVERY_CODE_PATTERN = /^[0-9A-TV-Z]{32}$/i;
 
 const removeSeparators = recoveryCode => recoveryCode.replace(/[\s-]/g, '');
 
-export function isRecoveryCodeWellFormed(recoveryCode) {
+function isRecoveryCodeWellFormed(recoveryCode) {
   return RECOVERY_CODE_PATTERN.test(removeSeparators(recoveryCode));
 }
 

@@ -20,7 +20,7 @@ async function createIndexedApp({extraAssets = [], packs = []} = {}) {
   return app;
 }
 
-async function search({services}, query, options) {
+async function searchGallery({services}, query, options) {
   const result = await services.search.searchPhotos({query, ...options});
   const items = await services.search.getHitItems(result.hits);
   return {...result, fileNames: items.map(item => item.fileName)};
@@ -33,7 +33,7 @@ const createTextAsset = async line => ({
 
 test('orders results by date on request', async () => {
   expect(
-    (await search(await createIndexedApp(), 'birds', {order: 'date'}))
+    (await searchGallery(await createIndexedApp(), 'birds', {order: 'date'}))
       .fileNames,
   ).toEqual(['bird.jpg', 'olderBird.jpg']);
 });
@@ -41,25 +41,28 @@ test('orders results by date on request', async () => {
 test.each(['bird 2020', 'bird in March'])(
   'filters a subject by the date in "%s"',
   async query => {
-    expect((await search(await createIndexedApp(), query)).fileNames).toEqual([
-      'olderBird.jpg',
-    ]);
+    expect(
+      (await searchGallery(await createIndexedApp(), query)).fileNames,
+    ).toEqual(['olderBird.jpg']);
   },
 );
 
 test('lists a kind without a subject', async () => {
   expect(
-    (await search(await createIndexedApp(), 'screenshots')).fileNames,
+    (await searchGallery(await createIndexedApp(), 'screenshots')).fileNames,
   ).toEqual(['city.jpg']);
 });
 
 test('finds nothing for an absent subject', async () => {
-  expect((await search(await createIndexedApp(), 'pizza')).totalCount).toBe(0);
+  expect(
+    (await searchGallery(await createIndexedApp(), 'pizza')).totalCount,
+  ).toBe(0);
 });
 
 test('reports a word outside the vocabulary', async () => {
   expect(
-    (await search(await createIndexedApp(), 'bicycle zorblat')).unknownWords,
+    (await searchGallery(await createIndexedApp(), 'bicycle zorblat'))
+      .unknownWords,
   ).toEqual(['zorblat']);
 });
 
@@ -68,7 +71,7 @@ test('merges content hits and text hits in the Both mode', async () => {
     packs: ['ocr'],
     extraAssets: [await createTextAsset('Bicycle repair')],
   });
-  expect((await search(app, 'bicycle')).fileNames).toEqual([
+  expect((await searchGallery(app, 'bicycle')).fileNames).toEqual([
     'bicycle.jpg',
     'note.png',
   ]);
@@ -79,14 +82,16 @@ test('leaves out text hits for a known word in the Content mode', async () => {
     packs: ['ocr'],
     extraAssets: [await createTextAsset('Bicycle repair')],
   });
-  expect((await search(app, 'bicycle', {mode: 'content'})).fileNames).toEqual([
-    'bicycle.jpg',
-  ]);
+  expect(
+    (await searchGallery(app, 'bicycle', {mode: 'content'})).fileNames,
+  ).toEqual(['bicycle.jpg']);
 });
 
 test('translates a query with the pack of the interface language', async () => {
   const app = await createIndexedApp({packs: ['translate-es']});
-  expect(await search(app, 'bicicletas', {language: 'es'})).toMatchObject({
+  expect(
+    await searchGallery(app, 'bicicletas', {language: 'es'}),
+  ).toMatchObject({
     translatedQuery: 'bicycle',
     fileNames: ['bicycle.jpg'],
   });
@@ -98,19 +103,19 @@ test('searches only text when the translation pack is missing', async () => {
     extraAssets: [await createTextAsset('Vendo bicicleta')],
   });
   expect(
-    await search(app, 'bicicleta', {language: 'es', mode: 'content'}),
+    await searchGallery(app, 'bicicleta', {language: 'es', mode: 'content'}),
   ).toMatchObject({missingPackLanguage: 'es', fileNames: ['note.png']});
 });
 
 test('searches English in another interface language without a pack', async () => {
   expect(
-    await search(await createIndexedApp(), 'bicycle', {language: 'de'}),
+    await searchGallery(await createIndexedApp(), 'bicycle', {language: 'de'}),
   ).toMatchObject({missingPackLanguage: null, fileNames: ['bicycle.jpg']});
 });
 
 test('offers the pack that matches the script of the query', async () => {
   expect(
-    (await search(await createIndexedApp(), '자전거', {language: 'en'}))
+    (await searchGallery(await createIndexedApp(), '자전거', {language: 'en'}))
       .missingPackLanguage,
   ).toBe('ko');
 });
@@ -139,5 +144,5 @@ test('does not match the two halves of an amount separately', async () => {
     packs: ['ocr'],
     extraAssets: [await createTextAsset('Table 42 for 10 guests')],
   });
-  expect((await search(app, '42.10')).fileNames).toEqual([]);
+  expect((await searchGallery(app, '42.10')).fileNames).toEqual([]);
 });

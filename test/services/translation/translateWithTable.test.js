@@ -1,19 +1,19 @@
 import {compileTable} from '../../../scripts/packs/translation/compileTable';
 import {translateWithTable} from '../../../src/services/translation/translateWithTable';
 
-function translate(sourceLines, query) {
+function translateQuery(sourceLines, query) {
   const {grammar, index} = compileTable(sourceLines.join('\n'));
   return translateWithTable({grammar, index: new Map(index)}, query)
     .englishQuery;
 }
 
 test('resolves a plural through a suffix rule', () => {
-  expect(translate(['@suffixes: s', 'dog: perro'], 'perros')).toBe('dog');
+  expect(translateQuery(['@suffixes: s', 'dog: perro'], 'perros')).toBe('dog');
 });
 
 test('drops filler words between concepts', () => {
   expect(
-    translate(
+    translateQuery(
       ['@fillers: en, la', 'dog: perro', 'beach: playa'],
       'perro en la playa',
     ),
@@ -21,12 +21,12 @@ test('drops filler words between concepts', () => {
 });
 
 test('keeps an unknown word as typed', () => {
-  expect(translate(['dog: perro'], 'perro Lidl')).toBe('dog Lidl');
+  expect(translateQuery(['dog: perro'], 'perro Lidl')).toBe('dog Lidl');
 });
 
 test('prefers a phrase to its words', () => {
   expect(
-    translate(
+    translateQuery(
       ['dog: perrito', 'hot dog: perrito caliente'],
       'perrito caliente',
     ),
@@ -34,19 +34,19 @@ test('prefers a phrase to its words', () => {
 });
 
 test('matches a word typed without its accents', () => {
-  expect(translate(['mountain: montaña'], 'MONTANA')).toBe('mountain');
+  expect(translateQuery(['mountain: montaña'], 'MONTANA')).toBe('mountain');
 });
 
 test.each(['IŞIK', 'ışık', 'isik', 'İŞİK'])(
   'folds the Turkish i in %s',
   query => {
-    expect(translate(['light: ışık'], query)).toBe('light');
+    expect(translateQuery(['light: ışık'], query)).toBe('light');
   },
 );
 
 test('removes stacked suffixes', () => {
   expect(
-    translate(
+    translateQuery(
       ['@suffixes: ler, de', '@suffixDepth: 2', 'sea: deniz'],
       'denizlerde',
     ),
@@ -54,48 +54,56 @@ test('removes stacked suffixes', () => {
 });
 
 test('removes an attached Arabic article', () => {
-  expect(translate(['@prefixes: ال', 'dog: كلب'], 'الكلب')).toBe('dog');
+  expect(translateQuery(['@prefixes: ال', 'dog: كلب'], 'الكلب')).toBe('dog');
 });
 
 test('separates an elided article', () => {
-  expect(translate(['@fillers: l', 'tree: arbre'], 'l’arbre')).toBe('tree');
+  expect(translateQuery(['@fillers: l', 'tree: arbre'], 'l’arbre')).toBe(
+    'tree',
+  );
 });
 
 test('distinguishes Vietnamese words by their accents', () => {
   expect(
-    translate(['@hasLexicalAccents: true', 'dog: chó', 'market: chợ'], 'chợ'),
+    translateQuery(
+      ['@hasLexicalAccents: true', 'dog: chó', 'market: chợ'],
+      'chợ',
+    ),
   ).toBe('market');
 });
 
 test('does not guess a Vietnamese word with other accents', () => {
-  expect(translate(['@hasLexicalAccents: true', 'dog: chó'], 'chợ')).toBe(
+  expect(translateQuery(['@hasLexicalAccents: true', 'dog: chó'], 'chợ')).toBe(
     'chợ',
   );
 });
 
 test('segments a query without spaces', () => {
   expect(
-    translate(['@fillers: 上, 的', 'beach: 海滩', 'dog: 狗'], '海滩上的狗'),
+    translateQuery(
+      ['@fillers: 上, 的', 'beach: 海滩', 'dog: 狗'],
+      '海滩上的狗',
+    ),
   ).toBe('beach dog');
 });
 
 test('does not translate one character of an unknown Chinese word', () => {
-  expect(translate(['horse: 马'], '马桶')).toBe('马桶');
+  expect(translateQuery(['horse: 马'], '马桶')).toBe('马桶');
 });
 
 test('does not translate a part of an unknown katakana word', () => {
-  expect(translate(['bread: パン'], 'パンダ')).toBe('パンダ');
+  expect(translateQuery(['bread: パン'], 'パンダ')).toBe('パンダ');
 });
 
 test('keeps a year beside its counter word', () => {
-  expect(translate(['@fillers: 年, の', 'sea: 海'], '2024年の海')).toBe(
+  expect(translateQuery(['@fillers: 年, の', 'sea: 海'], '2024年の海')).toBe(
     '2024 sea',
   );
 });
 
 test('does not join two words into a third', () => {
   expect(
-    translate(
+    translateQuery(
       ['@fillers: da', 'salad: salada', 'living room: sala'],
       'sala da',
     ),
@@ -103,17 +111,17 @@ test('does not join two words into a third', () => {
 });
 
 test('matches a Korean compound typed with a space', () => {
-  expect(translate(['teddy bear: 곰인형', 'bear: 곰'], '곰 인형')).toBe(
+  expect(translateQuery(['teddy bear: 곰인형', 'bear: 곰'], '곰 인형')).toBe(
     'teddy bear',
   );
 });
 
 test('does not remove a particle from inside a katakana word', () => {
-  expect(translate(['@fillers: と', 'dog: 犬'], 'トルコ')).toBe('トルコ');
+  expect(translateQuery(['@fillers: と', 'dog: 犬'], 'トルコ')).toBe('トルコ');
 });
 
 test('does not join a particle and the first letter of a katakana word', () => {
   expect(
-    translate(['@fillers: と', 'dog: 犬', 'tiger: トラ'], '犬とライム'),
+    translateQuery(['@fillers: と', 'dog: 犬', 'tiger: トラ'], '犬とライム'),
   ).toBe('dog ライム');
 });

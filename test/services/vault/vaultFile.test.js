@@ -44,7 +44,7 @@ async function createFile(byteCount = 3 * CHUNK_BYTES) {
   ];
   fs.writeFileSync(sourcePath, data);
 
-  const write = () =>
+  const writeFile = () =>
     writeVaultFile(platform, {
       path: vaultPath,
       keys,
@@ -52,12 +52,12 @@ async function createFile(byteCount = 3 * CHUNK_BYTES) {
       sources,
       chunkBytes: CHUNK_BYTES,
     });
-  async function read(dataKey = keys.dataKey) {
+  async function readFile(dataKey = keys.dataKey) {
     const file = await openVaultFile(platform, {path: vaultPath, dataKey});
     await file.extractSection(file.metadata.sections[0], outputPath);
     return fs.readFileSync(outputPath);
   }
-  await write();
+  await writeFile();
   return {data, vaultPath, write, read, encrypted: fs.readFileSync(vaultPath)};
 }
 
@@ -71,7 +71,7 @@ test.each([
 ])('round-trips a section of %i bytes', async byteCount => {
   const {data, read} = await createFile(byteCount);
 
-  expect(await read()).toEqual(data);
+  expect(await readFile()).toEqual(data);
 });
 
 test('rejects a change to any single byte', async () => {
@@ -80,7 +80,7 @@ test('rejects a change to any single byte', async () => {
   for (let offset = 0; offset < encrypted.length; offset++) {
     fs.writeFileSync(vaultPath, encrypted);
     corruptFile(vaultPath, offset);
-    await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+    await expect(readFile()).rejects.toMatchObject(INTEGRITY_ERROR);
   }
 });
 
@@ -89,7 +89,7 @@ test('rejects truncation at any length', async () => {
 
   for (let length = 0; length < encrypted.length; length++) {
     fs.writeFileSync(vaultPath, encrypted.subarray(0, length));
-    await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+    await expect(readFile()).rejects.toMatchObject(INTEGRITY_ERROR);
   }
 });
 
@@ -98,7 +98,7 @@ test('rejects appended bytes', async () => {
 
   fs.appendFileSync(vaultPath, encrypted.subarray(-RECORD_BYTES));
 
-  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+  await expect(readFile()).rejects.toMatchObject(INTEGRITY_ERROR);
 });
 
 test('rejects reordered chunks', async () => {
@@ -117,12 +117,12 @@ test('rejects reordered chunks', async () => {
     ]),
   );
 
-  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+  await expect(readFile()).rejects.toMatchObject(INTEGRITY_ERROR);
 });
 
 test('rejects a chunk from another file with the same content and data key', async () => {
   const {vaultPath, encrypted, write, read} = await createFile();
-  await write();
+  await writeFile();
   const otherRecord = fs.readFileSync(vaultPath).subarray(-RECORD_BYTES);
 
   fs.writeFileSync(
@@ -130,13 +130,15 @@ test('rejects a chunk from another file with the same content and data key', asy
     Buffer.concat([encrypted.subarray(0, -RECORD_BYTES), otherRecord]),
   );
 
-  await expect(read()).rejects.toMatchObject(INTEGRITY_ERROR);
+  await expect(readFile()).rejects.toMatchObject(INTEGRITY_ERROR);
 });
 
 test('rejects another data key', async () => {
   const {read} = await createFile();
 
-  await expect(read(randomBytes(32))).rejects.toMatchObject(INTEGRITY_ERROR);
+  await expect(readFile(randomBytes(32))).rejects.toMatchObject(
+    INTEGRITY_ERROR,
+  );
 });
 
 test('opens the version 1 fixture with only its recovery code', async () => {
