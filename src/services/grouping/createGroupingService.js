@@ -16,7 +16,8 @@ const MIN_DUPLICATE_COSINE = 0.97;
 const MIN_BURST_COSINE = 0.92;
 // Bounds the decodes per photo in a cluster of thousands of similar screenshots.
 const NEIGHBOR_LIMIT = 8;
-const PAGE_SIZE = 64;
+// One batch of the scan. Each page prepares about 20 statements, whatever its size.
+const PAGE_SIZE = 128;
 const NEIGHBOR_PAGE_SIZE = 256;
 const COMPARISON_CONCURRENCY = 2;
 

@@ -9,7 +9,7 @@ import {createPhotoMeasurer} from './createPhotoMeasurer';
 import {createPhotoScanner} from './createPhotoScanner';
 
 const FIRST_BATCH_SIZE = 16;
-const BATCH_SIZE = 64;
+const BATCH_SIZE = 128;
 // The gallery reports its changes, also those made while the app was in the
 // background, so a listing on return only guards against a lost event.
 export const MAX_LISTING_AGE_MS = millisecondsInHour;
