@@ -48,7 +48,7 @@ export default function ScreenHeader({
           </AppText>
         )}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  actions: {maxWidth: '45%'},
   titles: {flex: 1, paddingVertical: spacing.sm, paddingEnd: spacing.xs},
 });

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Button from './Button';
 
 /** Selects every item of a `useSelection` result, or none when all are selected. */
@@ -12,11 +11,6 @@ export default function SelectAllButton({selection}) {
       isCompact
       label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
       onPress={isAllSelected ? clearSelection : selectAll}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {maxWidth: '45%'},
-});

@@ -9,7 +9,7 @@ export default function SelectionHeader({label, children}) {
       <AppText variant="label" aria-live="polite" style={styles.label}>
         {label}
       </AppText>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -17,8 +17,11 @@ export default function SelectionHeader({label, children}) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingStart: spacing.lg,
   },
-  label: {flex: 1},
+  label: {flexGrow: 1},
+  actions: {flexDirection: 'row', alignItems: 'center'},
 });

@@ -1,3 +1,18 @@
+import sharp from 'sharp';
+import {getSamplePhotoPaths} from '../../../dev/sampleGallery/sampleSources';
+
+const DEER_PHOTO_NAME = 'teddy-kelley-109202';
+
+/** Adds a portrait photo, which fills a swipe card. */
+async function addPortraitPhoto({controls, callService}, takenAt) {
+  const sourcePath = (await getSamplePhotoPaths())[DEER_PHOTO_NAME];
+  const data = await sharp(sourcePath).resize(1200, 1800).jpeg().toBuffer();
+  await callService(
+    'library.refreshItems',
+    controls.addAssets([{data, takenAt}]),
+  );
+}
+
 export default {
   tour: {
     options: {isPro: true},
@@ -10,14 +25,15 @@ export default {
       await navigate('GroupReview', {category: 'bursts'});
       await capture('groups');
 
-      const months = await callService('swipe.listMonths');
-      await navigate('SwipeReview', {deckId: months[2].month});
-      await pressButton(t('clean.swipe.trash'));
-      await app.waitForTimeout(500);
+      const [, {month, startsAt}] = await callService('swipe.listMonths');
+      await addPortraitPhoto({controls, callService}, startsAt);
+      await navigate('SwipeReview', {deckId: month});
+      await app.getByTestId('swipe-card').hover();
+
       const {width, height} = page.viewportSize();
       await page.mouse.move(width / 2, height / 2);
       await page.mouse.down();
-      await page.mouse.move(width / 2 + 100, height / 2, {steps: 8});
+      await page.mouse.move(width / 2 + 120, height / 2, {steps: 8});
       await capture('swipe');
       await page.mouse.up();
 

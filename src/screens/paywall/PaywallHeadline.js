@@ -31,7 +31,7 @@ export default function PaywallHeadline() {
     <>
       {hasIllustration && (
         <View style={styles.illustration}>
-          <Illustration icon={Crown} tone="pro" width={200} />
+          <Illustration icon={Crown} tone="pro" width={168} />
         </View>
       )}
       <AppText

@@ -17,6 +17,11 @@ const SIZE = 200;
 const CENTER = SIZE / 2;
 const TICK_COUNT = 36;
 const COMPACT_WINDOW_HEIGHT = 700;
+// Displayed sizes by window height.
+const SIZES = {
+  compact: {small: 116, regular: 160},
+  tall: {small: 190, regular: 240},
+};
 const STEEL = {
   light: '#7C8C84',
   body: '#3B4A44',
@@ -74,7 +79,8 @@ export default function VaultIllustration({
 }) {
   const glowId = `glow${useId().replace(/\W/g, '')}`;
   const isCompactWindow = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const size = (isCompactWindow ? 160 : 220) * (isSmall ? 0.72 : 1);
+  const size =
+    SIZES[isCompactWindow ? 'compact' : 'tall'][isSmall ? 'small' : 'regular'];
   const {color} = tones[tone];
   return (
     <View aria-hidden style={[styles.container, {width: size, height: size}]}>

@@ -76,3 +76,9 @@ test('trashes the selected results', async () => {
     expect(controls.listTrashedAssetIds()).toEqual(['bird.jpg']),
   );
 });
+
+test('offers the search pack of the interface language before a query', async () => {
+  await renderIndexedApp({languageTags: ['de-DE']});
+  await openTab('Suche');
+  expect(await screen.findByText('Suchpaket: Deutsch')).toBeOnTheScreen();
+});

@@ -30,9 +30,9 @@ export default function SwipeCue({decision, offsetX}) {
     <Animated.View
       aria-hidden
       style={[styles.overlay, {alignItems, borderColor: color}, fadeStyle]}>
-      <View style={[styles.cue, {borderColor: color}]}>
-        <Icon color={color} size={28} strokeWidth={2.4} />
-        <AppText variant="subtitle" color={color} maxFontSizeMultiplier={1}>
+      <View style={[styles.cue, {backgroundColor: color}]}>
+        <Icon color={colors.onAccent} size={28} strokeWidth={2.4} />
+        <AppText variant="subtitle" color="onAccent" maxFontSizeMultiplier={1}>
           {t(`clean.swipe.${decision}`)}
         </AppText>
       </View>
@@ -55,7 +55,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.pill,
-    borderWidth: 1.5,
-    backgroundColor: colors.overlay,
   },
 });
