@@ -38,13 +38,13 @@ function printReport(samples, classifier) {
   console.table(
     mapValues(
       groupBy(results, result => result.templateName),
-      summarize,
+      summarizeGroup,
     ),
   );
   console.table(
     mapValues(
       groupBy(results, result => result.type ?? 'look-alike'),
-      summarize,
+      summarizeGroup,
     ),
   );
   console.log(

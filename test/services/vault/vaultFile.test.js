@@ -58,7 +58,13 @@ async function createFile(byteCount = 3 * CHUNK_BYTES) {
     return fs.readFileSync(outputPath);
   }
   await writeFile();
-  return {data, vaultPath, write, read, encrypted: fs.readFileSync(vaultPath)};
+  return {
+    data,
+    vaultPath,
+    writeFile,
+    readFile,
+    encrypted: fs.readFileSync(vaultPath),
+  };
 }
 
 test.each([
@@ -69,13 +75,13 @@ test.each([
   CHUNK_BYTES + 1,
   3 * CHUNK_BYTES,
 ])('round-trips a section of %i bytes', async byteCount => {
-  const {data, read} = await createFile(byteCount);
+  const {data, readFile} = await createFile(byteCount);
 
   expect(await readFile()).toEqual(data);
 });
 
 test('rejects a change to any single byte', async () => {
-  const {vaultPath, encrypted, read} = await createFile();
+  const {vaultPath, encrypted, readFile} = await createFile();
 
   for (let offset = 0; offset < encrypted.length; offset++) {
     fs.writeFileSync(vaultPath, encrypted);
@@ -85,7 +91,7 @@ test('rejects a change to any single byte', async () => {
 });
 
 test('rejects truncation at any length', async () => {
-  const {vaultPath, encrypted, read} = await createFile();
+  const {vaultPath, encrypted, readFile} = await createFile();
 
   for (let length = 0; length < encrypted.length; length++) {
     fs.writeFileSync(vaultPath, encrypted.subarray(0, length));
@@ -94,7 +100,7 @@ test('rejects truncation at any length', async () => {
 });
 
 test('rejects appended bytes', async () => {
-  const {vaultPath, encrypted, read} = await createFile();
+  const {vaultPath, encrypted, readFile} = await createFile();
 
   fs.appendFileSync(vaultPath, encrypted.subarray(-RECORD_BYTES));
 
@@ -102,7 +108,7 @@ test('rejects appended bytes', async () => {
 });
 
 test('rejects reordered chunks', async () => {
-  const {vaultPath, encrypted, read} = await createFile();
+  const {vaultPath, encrypted, readFile} = await createFile();
   const [secondLastRecord, lastRecord] = [
     encrypted.subarray(-2 * RECORD_BYTES, -RECORD_BYTES),
     encrypted.subarray(-RECORD_BYTES),
@@ -121,7 +127,7 @@ test('rejects reordered chunks', async () => {
 });
 
 test('rejects a chunk from another file with the same content and data key', async () => {
-  const {vaultPath, encrypted, write, read} = await createFile();
+  const {vaultPath, encrypted, writeFile, readFile} = await createFile();
   await writeFile();
   const otherRecord = fs.readFileSync(vaultPath).subarray(-RECORD_BYTES);
 
@@ -134,7 +140,7 @@ test('rejects a chunk from another file with the same content and data key', asy
 });
 
 test('rejects another data key', async () => {
-  const {read} = await createFile();
+  const {readFile} = await createFile();
 
   await expect(readFile(randomBytes(32))).rejects.toMatchObject(
     INTEGRITY_ERROR,
