@@ -4,7 +4,7 @@ import cleanup from './003-cleanup';
 import indexing from './004-indexing';
 import embeddings from './005-embeddings';
 import text from './006-text';
-import compression from './008-compression';
+import compression from './007-compression';
 
 /** Statement lists in schema-version order. A released migration never changes. */
 export const MIGRATIONS = [
