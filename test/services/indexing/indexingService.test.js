@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import fc from 'fast-check';
 import {createError, ErrorCode} from '../../../src/utils/errors';
 import {createTestServices} from '../../support/createTestServices';
 import {createNamedAssets, scanAndIndex} from '../../support/indexedGallery';
@@ -38,6 +39,47 @@ function restartAndHangOn(app, fileName) {
     });
   });
 }
+
+/** Resolves when indexing has ended, or is frozen after its `statementCount`th statement. */
+function indexUntilStatement({services}, statementCount) {
+  const {execute} = services.database;
+  let executedCount = 0;
+  return new Promise(resolve => {
+    jest
+      .spyOn(services.database, 'execute')
+      .mockImplementation(async (...args) => {
+        const result = await execute(...args);
+        return ++executedCount < statementCount
+          ? result
+          : new Promise(() => resolve());
+      });
+    services.indexing.runIndexing().then(resolve);
+  });
+}
+
+test('completes the index after kills at random points', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.integer({min: 1, max: 20}), {minLength: 2, maxLength: 2}),
+      async statementCounts => {
+        const app = await createApp();
+        await app.services.scan.runScan();
+        for (const statementCount of statementCounts) {
+          await indexUntilStatement(app, statementCount);
+          await app.restart();
+        }
+        await scanAndIndex(app);
+        const mediaIds = (await app.services.library.listItems()).map(
+          item => item.mediaId,
+        );
+        expect((await app.services.content.getEmbeddings(mediaIds)).size).toBe(
+          3,
+        );
+      },
+    ),
+    {seed: 1, numRuns: 6},
+  );
+});
 
 test('indexes the gallery by itself after the start', async () => {
   await waitForStatus(await createApp({isStarted: true}), {
