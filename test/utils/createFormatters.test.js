@@ -8,11 +8,11 @@ async function loadFormatters(language) {
 }
 
 test.each([
-  [0, '0 MB'],
-  [300, '1 kB'],
-  [62_400_000, '62.4 MB'],
-  [500_000_000, '500 MB'],
-  [999_900_000, '1 GB'],
+  [0, '0\u00a0MB'],
+  [300, '1\u00a0kB'],
+  [62_400_000, '62.4\u00a0MB'],
+  [500_000_000, '500\u00a0MB'],
+  [999_900_000, '1\u00a0GB'],
 ])('formats %d bytes as %s', async (bytes, expectedText) => {
   expect((await loadFormatters('en')).formatBytes(bytes)).toBe(expectedText);
 });

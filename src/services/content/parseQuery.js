@@ -1,5 +1,7 @@
 import {deburr, uniq} from 'es-toolkit';
 
+// A shorter prefix would offer "rock" for "b", through "boulder".
+const MIN_SYNONYM_PREFIX_LENGTH = 3;
 const MAX_PHRASE_WORD_COUNT = 4;
 // An amount such as 42.10 is one word.
 const WORD_PATTERN = /(?:\d[.,](?=\d)|[\p{L}\p{M}\p{N}])+/gu;
@@ -40,6 +42,9 @@ export function parseQuery(lexicon, text) {
 /** Concepts with a phrase that starts with `prefix`, most useful first. */
 export function listCompletions(lexicon, prefix) {
   const start = splitWords(prefix).join(' ');
+  if (start.length < MIN_SYNONYM_PREFIX_LENGTH) {
+    return lexicon.concepts.filter(name => name.startsWith(start));
+  }
   const conceptIds = new Set(
     Object.keys(lexicon.phrases)
       .filter(phrase => phrase.startsWith(start))

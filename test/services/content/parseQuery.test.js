@@ -51,3 +51,7 @@ test('completes a prefix in vocabulary order', () => {
 test('completes the prefix of a synonym to its concept', () => {
   expect(listCompletions(lexicon, 'pup')).toEqual(['dog']);
 });
+
+test('completes a prefix of one or two letters only to concept names', () => {
+  expect(listCompletions(lexicon, 'p')).toEqual([]);
+});

@@ -28,7 +28,7 @@ const getPendingReminder = ({controls}) => controls.getState().pendingReminder;
 test('schedules the reclaimable size for the chosen weekday', async () => {
   expect(getPendingReminder(await createApp())).toMatchObject({
     at: SUNDAY_AT_ELEVEN,
-    title: 'You can free 300 MB',
+    title: 'You can free 300\u00a0MB',
     url: 'rollsift://clean',
   });
 });

@@ -36,7 +36,7 @@ test('publishes the reclaimable size', async () => {
   const app = await createApp({
     assets: [{fileName: 'concert.mp4', type: 'video', bytes: 300e6}],
   });
-  expect((await publishSnapshot(app)).space.value).toBe('300 MB');
+  expect((await publishSnapshot(app)).space.value).toBe('300\u00a0MB');
 });
 
 test('invites the user to scan before the first scan', async () => {
