@@ -127,7 +127,7 @@ export async function createServices(platform) {
     },
 
     async stop() {
-      await Promise.allSettled([recovery]);
+      await Promise.allSettled([startup, recovery]);
       await stopServices();
       await database.close();
     },

@@ -41,7 +41,7 @@ test.each(SYSTEMS)(
 );
 
 test('runs the services from the Android headless task without a screen', async () => {
-  const {getHeadlessTask, nativeModules} = loadEntryPoint('android');
+  const {Root, getHeadlessTask, nativeModules} = loadEntryPoint('android');
 
   await getHeadlessTask('RollsiftBackgroundTask')({
     runId: 'run-1',
@@ -49,6 +49,7 @@ test('runs the services from the Android headless task without a screen', async 
   });
 
   expect(nativeModules.StoreBilling.getPurchases).toHaveBeenCalled();
+  await (await Root().props.services).stop();
 });
 
 test('opens no database for an Android widget update', async () => {
