@@ -3,7 +3,7 @@ import {readPixels, toPixelTensor} from '../library/readPixels';
 import {createSearchModel} from './createSearchModel';
 import {createVectorIndex} from './createVectorIndex';
 import {listCompletions, parseQuery} from './parseQuery';
-import {MIN_SEARCH_COSINE, computeCosine} from './vectors';
+import {MIN_SEARCH_COSINE} from './vectors';
 
 const MIN_SIMILAR_COSINE = 0.45;
 const MAX_SIMILAR_COUNT = 60;
@@ -121,18 +121,6 @@ export function createContentService({platform, database, events, packs}) {
         .sort((first, second) => second.count - first.count)
         .slice(0, limit);
       return assignCovers(suggestions);
-    },
-
-    /** The item's cosine with each name; 0 for an unknown name or an item that is not indexed. */
-    async getConceptScores(mediaId, names) {
-      const vector = await getVector(mediaId);
-      const queries = vector ? await encodeConcepts(names) : new Map();
-      return Object.fromEntries(
-        names.map(name => [
-          name,
-          queries.has(name) ? computeCosine(queries.get(name), vector) : 0,
-        ]),
-      );
     },
 
     clearIndex: index.clear,
