@@ -1,4 +1,5 @@
-import {Mutex, sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
+import {createExclusiveRunner} from '../../utils/createExclusiveRunner';
 import {loadCodeMatrix} from './createCodeMatrix';
 import {createQueryFeeds, openRanker} from './openRanker';
 import {MIN_SEARCH_COSINE, computeCosine, quantizeVector} from './vectors';
@@ -11,18 +12,9 @@ const compareHits = (first, second) => second.score - first.score;
 
 /** Stores vectors and searches them. The codes are loaded into memory on first use. */
 export function createVectorIndex(platform, repository) {
-  const mutex = new Mutex();
+  const runExclusive = createExclusiveRunner();
   let matrix = null;
   let ranker = null;
-
-  async function runExclusive(task) {
-    await mutex.acquire();
-    try {
-      return await task();
-    } finally {
-      mutex.release();
-    }
-  }
 
   function runLoaded(task) {
     return runExclusive(async () => {

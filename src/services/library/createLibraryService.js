@@ -1,6 +1,7 @@
-import {chunk, Mutex, uniq, uniqBy} from 'es-toolkit';
+import {chunk, uniq, uniqBy} from 'es-toolkit';
 
 import {createMediaRepository} from '../../database/mediaRepository';
+import {createExclusiveRunner} from '../../utils/createExclusiveRunner';
 import {createError, ErrorCode} from '../../utils/errors';
 import {diffAssets} from './diffAssets';
 import {normalizeAsset} from './normalizeAsset';
@@ -12,16 +13,7 @@ export function createLibraryService({platform, database, events}) {
   const {gallery, permissions} = platform;
   const repository = createMediaRepository(database);
   // Held from a gallery read to its write, so that a stale page cannot restore a removed item.
-  const writeMutex = new Mutex();
-
-  async function runExclusive(task) {
-    await writeMutex.acquire();
-    try {
-      return await task();
-    } finally {
-      writeMutex.release();
-    }
-  }
+  const runExclusive = createExclusiveRunner();
 
   async function requireFullAccess() {
     const access = await permissions.getLibraryAccess();

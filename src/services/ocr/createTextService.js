@@ -1,5 +1,5 @@
-import {Mutex} from 'es-toolkit';
 import {createTextRepository} from '../../database/textRepository';
+import {createExclusiveRunner} from '../../utils/createExclusiveRunner';
 import {getRowText} from './arrangeRows';
 import {loadOcrModels} from './loadOcrModels';
 import {recognizeText} from './recognizeText';
@@ -22,17 +22,8 @@ export function createLines(rows) {
 
 export function createTextService({platform, database, events, packs}) {
   const repository = createTextRepository(database);
-  const modelMutex = new Mutex();
+  const runExclusive = createExclusiveRunner();
   let loaded = null;
-
-  async function runExclusive(task) {
-    await modelMutex.acquire();
-    try {
-      return await task();
-    } finally {
-      modelMutex.release();
-    }
-  }
 
   async function unloadModels() {
     const models = loaded?.models;

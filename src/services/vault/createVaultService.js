@@ -1,4 +1,5 @@
-import {Mutex, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
+import {createExclusiveRunner} from '../../utils/createExclusiveRunner';
 import {createSubscriptionList} from '../../utils/createSubscriptionList';
 import {createError, ErrorCode} from '../../utils/errors';
 import {subscribeToForeground} from '../../utils/subscribeToForeground';
@@ -41,7 +42,7 @@ export function createVaultService({
     sensitive,
     trash,
   });
-  const mutex = new Mutex();
+  const runExclusive = createExclusiveRunner();
   const subscriptions = createSubscriptionList();
   let status = {phase: 'loading', items: []};
   let session = null;
@@ -61,15 +62,6 @@ export function createVaultService({
       );
     }
     return session;
-  }
-
-  async function runExclusively(task) {
-    await mutex.acquire();
-    try {
-      return await task();
-    } finally {
-      mutex.release();
-    }
   }
 
   /** Hides the items at once. The promise resolves when running work has stopped and the plaintext is removed. */
@@ -101,7 +93,7 @@ export function createVaultService({
 
   function openSession(obtainKeys) {
     const initialLockCount = lockCount;
-    return runExclusively(async () => {
+    return runExclusive(async () => {
       if (session) {
         return;
       }
@@ -131,7 +123,7 @@ export function createVaultService({
   }
 
   function changeItems(change) {
-    return runExclusively(async () => {
+    return runExclusive(async () => {
       try {
         return await change(requireSession());
       } finally {
@@ -210,10 +202,10 @@ export function createVaultService({
       // A background launch defers this step. After a failure the journal entry remains for the next attempt.
       subscriptions.add(
         subscribeToForeground(platform.lifecycle, () =>
-          runExclusively(mover.completeInterruptedMoves).catch(noop),
+          runExclusive(mover.completeInterruptedMoves).catch(noop),
         ),
       );
-      await runExclusively(async () => {
+      await runExclusive(async () => {
         await storage.removeTemporaryFiles();
         await mover.completeInterruptedMoves();
       });
@@ -223,7 +215,7 @@ export function createVaultService({
       lockGuard.stop();
       subscriptions.clear();
       const closure = lock();
-      await runExclusively(() => closure);
+      await runExclusive(() => closure);
     },
   };
 }
